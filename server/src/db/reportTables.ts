@@ -1,0 +1,46 @@
+import type { ColumnType, Generated, JSONColumnType, Selectable } from "kysely";
+import type { PhotoSlot } from "../features/analysis/photoAnalysis.ts";
+import type { LabelledAnswer } from "../features/questionnaires/schemas.ts";
+import type {
+  ReportContent,
+  ReportFailure,
+  ReportMode,
+  ReportStatus,
+} from "../features/reports/schemas.ts";
+
+type NullableJsonColumn<Value> = ColumnType<Value | null, string | null | undefined, string | null>;
+
+export interface ReportTables {
+  questionnaires: {
+    id: Generated<string>;
+    userId: string;
+    answers: JSONColumnType<LabelledAnswer[]>;
+    createdAt: Date;
+  };
+  reports: {
+    id: Generated<string>;
+    userId: string;
+    questionnaireId: string;
+    mode: ReportMode;
+    status: ReportStatus;
+    skipUnusablePhotos: Generated<boolean>;
+    content: NullableJsonColumn<ReportContent>;
+    failure: NullableJsonColumn<ReportFailure>;
+    periodMonth: string | null;
+    createdAt: Date;
+    queuedAt: Date | null;
+    readyAt: Date | null;
+  };
+  photos: {
+    id: Generated<string>;
+    reportId: string;
+    slot: PhotoSlot;
+    storageKey: string;
+    isStored: Generated<boolean>;
+    uploadedAt: Date;
+    purgeAfter: Date;
+  };
+}
+
+export type ReportRow = Selectable<ReportTables["reports"]>;
+export type PhotoRow = Selectable<ReportTables["photos"]>;

@@ -1,0 +1,38 @@
+import { sql } from "kysely";
+import type { Database } from "../db/database.ts";
+import type { Dependencies } from "../dependencies.ts";
+import { failTimedOutBookings } from "../features/bookings/jobs.ts";
+import { failTimedOutReports } from "../features/reports/transitions.ts";
+import type { StopFunction } from "../shutdown.ts";
+import { SECOND_MS } from "../time/durations.ts";
+
+const RECOVERY_INTERVAL_MS = 5 * SECOND_MS;
+const JOB_LOCK_TIMEOUT_SECONDS = 30;
+
+/** Runs in every process, so that timeouts take effect even when no worker is running. */
+export function startRecovery(dependencies: Dependencies): StopFunction {
+  const timer = setInterval(() => {
+    recoverStalledJobs(dependencies).catch((error: unknown) =>
+      dependencies.logger.error({ err: error }, "Job recovery failed"),
+    );
+  }, RECOVERY_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+export async function recoverStalledJobs({ db, clock }: Dependencies): Promise<void> {
+  await releaseExpiredJobLocks(db);
+  await failTimedOutReports(db, clock.now());
+  await failTimedOutBookings(db, clock.now());
+}
+
+/**
+ * graphile-worker keeps a killed worker's jobs locked for four hours. Releasing the lock of a job
+ * that is still running is harmless, because every task is idempotent.
+ */
+async function releaseExpiredJobLocks(db: Database): Promise<void> {
+  await sql`
+    SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+    FROM graphile_worker.jobs
+    WHERE locked_at < now() - make_interval(secs => ${JOB_LOCK_TIMEOUT_SECONDS})
+  `.execute(db);
+}

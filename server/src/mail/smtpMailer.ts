@@ -1,0 +1,50 @@
+import { createTransport } from "nodemailer";
+import type { Logger } from "pino";
+import { z } from "zod";
+import { SECOND_MS } from "../time/durations.ts";
+import type { Mailer } from "./mailer.ts";
+
+const IMPLICIT_TLS_PORT = 465;
+const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
+
+export interface SmtpOptions {
+  host: string;
+  port: number;
+  auth?: { user: string; pass: string };
+  fromAddress: string;
+}
+
+/** Omits the error's message, which quotes email addresses. */
+const smtpErrorSchema = z.object({ code: z.string(), responseCode: z.int() }).partial().catch({});
+
+export function createSmtpMailer(options: SmtpOptions, logger: Logger): Mailer {
+  const { fromAddress, ...connection } = options;
+  const transport = createTransport({
+    ...connection,
+    secure: connection.port === IMPLICIT_TLS_PORT,
+    requireTLS: connection.auth !== undefined,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const from = { name: "Toothnote", address: fromAddress };
+  const [, domain] = fromAddress.split("@");
+
+  return {
+    async sendMail({ id, ...mail }) {
+      try {
+        await transport.sendMail({ ...mail, from, messageId: `<${id}@${domain}>` });
+        return "sent";
+      } catch (error) {
+        const { code, responseCode = 0 } = smtpErrorSchema.parse(error);
+        // A 5xx reply to the greeting, STARTTLS or AUTH is an outage, not a refusal of this mail.
+        const isPermanent = responseCode >= 500 && (code === "EENVELOPE" || code === "EMESSAGE");
+        const message = `SMTP delivery of ${id} failed: code ${code}, responseCode ${responseCode}`;
+        if (!isPermanent) throw new Error(message);
+        logger.error(message);
+        return "failed";
+      }
+    },
+  };
+}
