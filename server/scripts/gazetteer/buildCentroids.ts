@@ -1,0 +1,104 @@
+import { groupBy, median, minBy, round, sortBy, sumBy } from "es-toolkit";
+import { readPostcodes } from "../../src/features/imports/gazetteer/readPostcodes.ts";
+import type { ImportLog } from "../../src/features/imports/importLog.ts";
+import type { BundledCentroid, BundledTown } from "../../src/features/places/bundledGazetteer.ts";
+import { getDistrict, getSector } from "../../src/features/places/postcodeParts.ts";
+import {
+  computeDistanceKm,
+  createSpatialIndex,
+  type Coordinates,
+} from "../../src/features/places/spatialIndex.ts";
+import { nationSchema, type Nation } from "../../src/features/practices/schemas.ts";
+import { normalizeSearchText } from "../../src/features/search/searchWords.ts";
+import type { PostalPlace } from "./readGeoNames.ts";
+
+type Centroid = Omit<BundledCentroid, "town" | "nation">;
+type TownLookup = (name: string, point: Coordinates) => BundledTown[];
+
+const MAX_TOWN_DISTANCE_KM = 25;
+const MIN_POPULATION = 300;
+
+export async function buildCentroids(
+  postcodesPath: string,
+  towns: BundledTown[],
+  postalPlaces: PostalPlace[],
+  log: ImportLog,
+): Promise<BundledCentroid[]> {
+  const townIndex = createSpatialIndex(towns);
+  const findTowns = createTownLookup(towns);
+  const placesByDistrict = groupBy(postalPlaces, (place) => place.district);
+  const centroids = [
+    ...(await computeBritishCentroids(postcodesPath, log)),
+    ...Object.entries(placesByDistrict)
+      .filter(([district]) => district.startsWith("BT"))
+      .map(([district, places]) => estimateCentroid(district, places, findTowns)),
+  ];
+
+  return sortBy(centroids, ["code"]).map(({ code, postcodeCount, ...point }) => {
+    const districtTowns = (placesByDistrict[getDistrict(code)] ?? []).flatMap((place) =>
+      findTowns(place.name, point),
+    );
+    // A town's radius grows with the square root of its population.
+    const town = minBy(
+      districtTowns.length > 0 ? districtTowns : townIndex.findNearest(point, 5),
+      (candidate) =>
+        (computeDistanceKm(candidate, point) + 1) /
+        Math.sqrt(candidate.population + MIN_POPULATION),
+    );
+    if (!town) throw new Error(`No town is near ${code}`);
+    const [lat, lng] = [round(point.lat, 4), round(point.lng, 4)];
+    return { code, town: town.name, nation: getNation(town), postcodeCount, lat, lng };
+  });
+}
+
+function createTownLookup(towns: BundledTown[]): TownLookup {
+  const entries = towns.flatMap((town) =>
+    [town.name, ...town.alternateNames].map((name) => ({ name, town })),
+  );
+  const entriesByName = groupBy(entries, (entry) => normalizeSearchText(entry.name));
+  return (name, point) =>
+    (entriesByName[normalizeSearchText(name)] ?? [])
+      .map((entry) => entry.town)
+      .filter((town) => computeDistanceKm(town, point) <= MAX_TOWN_DISTANCE_KM);
+}
+
+/** Uses the median of the postcodes' coordinates, which outlying farms do not shift. */
+async function computeBritishCentroids(path: string, log: ImportLog): Promise<Centroid[]> {
+  const pointsByCode = new Map<string, Coordinates[]>();
+  for await (const { code, ...point } of readPostcodes([path], log)) {
+    // The licence of the Northern Irish postcodes does not permit redistribution.
+    if (code.startsWith("BT")) continue;
+    for (const parentCode of [getSector(code), getDistrict(code)]) {
+      if (!pointsByCode.has(parentCode)) pointsByCode.set(parentCode, []);
+      pointsByCode.get(parentCode)?.push(point);
+    }
+  }
+  return [...pointsByCode].map(([code, points]) => ({
+    code,
+    postcodeCount: points.length,
+    lat: median(points.map((point) => point.lat)),
+    lng: median(points.map((point) => point.lng)),
+  }));
+}
+
+/** Averages the places that GeoNames lists in a district, weighted by their population. */
+function estimateCentroid(code: string, places: PostalPlace[], findTowns: TownLookup): Centroid {
+  // Belfast's own coordinates are the same in each of its 17 districts.
+  const localPlaces = places.filter((place) => place.isLocated && place.name !== "Belfast");
+  const points = (localPlaces.length > 0 ? localPlaces : places).map((place) => ({
+    ...place,
+    weight: (findTowns(place.name, place)[0]?.population ?? 0) + MIN_POPULATION,
+  }));
+  const totalWeight = sumBy(points, (point) => point.weight);
+  return {
+    code,
+    postcodeCount: 0,
+    lat: sumBy(points, (point) => point.lat * point.weight) / totalWeight,
+    lng: sumBy(points, (point) => point.lng * point.weight) / totalWeight,
+  };
+}
+
+function getNation({ areas }: BundledTown): Nation {
+  const areaKeys = areas.map((area) => area.toLowerCase().replace(" ", "_"));
+  return nationSchema.parse(nationSchema.options.find((nation) => areaKeys.includes(nation)));
+}

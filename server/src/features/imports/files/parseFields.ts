@@ -1,0 +1,34 @@
+import { fix, toNormalised } from "postcode";
+import { z } from "zod";
+import type { Coordinates } from "../../places/spatialIndex.ts";
+
+const emailSchema = z.email().max(254);
+
+/** Returns the postcode in the form "LS1 4AP". */
+export function parsePostcode(text: string): string | undefined {
+  return toNormalised(fix(text.replace(/\s/g, ""))) ?? undefined;
+}
+
+/** Accepts a decimal point or a decimal comma, and no thousands separator. */
+export function parseDecimal(text: string): number | undefined {
+  const normalizedText = text.replace(",", ".").replace("−", "-");
+  return /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(normalizedText) ? Number(normalizedText) : undefined;
+}
+
+/** Rejects points outside the UK, such as the 99.999999 and 0 that the ONS gives for "unknown". */
+export function parseUkCoordinates(latText: string, lngText: string): Coordinates | undefined {
+  const lat = parseDecimal(latText);
+  const lng = parseDecimal(lngText);
+  if (lat === undefined || lng === undefined) return undefined;
+  return lat > 49 && lat < 61 && lng > -9 && lng < 2 ? { lat, lng } : undefined;
+}
+
+export function parseBoolean(text: string): boolean | undefined {
+  if (/^(true|t|yes|y|1)$/i.test(text)) return true;
+  if (/^(false|f|no|n|0)$/i.test(text)) return false;
+  return undefined;
+}
+
+export function parseEmail(text: string): string | undefined {
+  return emailSchema.safeParse(text.toLowerCase()).data;
+}

@@ -1,0 +1,33 @@
+import type { Coordinates } from "../../places/spatialIndex.ts";
+import type { TableFormat } from "../files/findHeader.ts";
+import { parsePostcode, parseUkCoordinates } from "../files/parseFields.ts";
+import { readTable } from "../files/readTable.ts";
+import type { ImportLog } from "../importLog.ts";
+
+export interface Postcode extends Coordinates {
+  code: string;
+}
+
+const POSTCODES_FORMAT: TableFormat<"code" | "lat" | "lng" | "terminatedOn"> = {
+  description: "the ONS Postcode Directory",
+  columns: {
+    code: ["pcds", "postcode"],
+    lat: ["lat", "latitude"],
+    lng: ["long", "longitude"],
+    terminatedOn: ["doterm"],
+  },
+  optionalColumns: ["terminatedOn"],
+};
+
+/** Streams the postcodes that are in use and have coordinates. */
+export async function* readPostcodes(paths: string[], log: ImportLog): AsyncGenerator<Postcode> {
+  for await (const { position, cells } of readTable(paths, POSTCODES_FORMAT)) {
+    log.countRow();
+    const code = parsePostcode(cells.code);
+    const coordinates = parseUkCoordinates(cells.lat, cells.lng);
+    if (/\d/.test(cells.terminatedOn)) log.skip("terminated postcode");
+    else if (!code) log.skip("invalid postcode", position);
+    else if (!coordinates) log.skip("no coordinates in the UK", position);
+    else yield { code, ...coordinates };
+  }
+}

@@ -1,0 +1,7 @@
+import type { User } from "../../db/accountTables.ts";
+import { isMinorUser } from "../account/profile.ts";
+import type { AgeGroup } from "./repository.ts";
+
+export function getAgeGroup(user: User, now: Date): AgeGroup {
+  return isMinorUser(user, now) ? "children" : "adults";
+}

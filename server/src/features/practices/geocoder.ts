@@ -1,0 +1,65 @@
+import { sql } from "kysely";
+import type { Database } from "../../db/database.ts";
+import type { RegisterEntry } from "../../db/directoryTables.ts";
+import { getDistrict, getSector } from "../places/postcodeParts.ts";
+import { computeDistanceKm, type Coordinates } from "../places/spatialIndex.ts";
+import { normalizeSearchText } from "../search/searchWords.ts";
+
+/** A town further than this from the postcode is a namesake of the one in the address. */
+const MAX_TOWN_DISTANCE_KM = 30;
+
+export interface PracticeLocation extends Coordinates {
+  isApproximate: boolean;
+  /** The town in the address, if the gazetteer has it, then the town of the postcode. */
+  towns: string[];
+}
+
+type Address = Pick<RegisterEntry, "addressLines" | "postcode">;
+type Town = Coordinates & { name: string };
+
+/** Returns a function that locates any of `addresses` by postcode, else sector, else district. */
+export async function createGeocoder(
+  db: Database,
+  addresses: Address[],
+): Promise<(address: Address) => PracticeLocation | undefined> {
+  const postcodes = await db
+    .selectFrom("postcodes")
+    .selectAll()
+    .where(sql<boolean>`code = ANY(${addresses.map((address) => address.postcode)})`)
+    .execute();
+  const centroids = await db.selectFrom("postcodeCentroids").selectAll().execute();
+  const postcodeByCode = new Map(postcodes.map((row) => [row.code, row]));
+  const centroidByCode = new Map(centroids.map((row) => [row.code, row]));
+  const townsByName = await loadTownsByName(db);
+
+  return ({ addressLines, postcode }) => {
+    const sector = centroidByCode.get(getSector(postcode));
+    const district = centroidByCode.get(getDistrict(postcode));
+    const point = postcodeByCode.get(postcode) ?? sector ?? district;
+    if (!point) return undefined;
+    const addressTown = addressLines
+      .flatMap((line) => townsByName.get(normalizeSearchText(line)) ?? [])
+      .findLast((town) => computeDistanceKm(town, point) <= MAX_TOWN_DISTANCE_KM);
+    return {
+      lat: point.lat,
+      lng: point.lng,
+      isApproximate: point === district,
+      towns: [addressTown?.name, (sector ?? district)?.town].filter((name) => name !== undefined),
+    };
+  };
+}
+
+async function loadTownsByName(db: Database): Promise<Map<string, Town[]>> {
+  const towns = await db
+    .selectFrom("places")
+    .select(["name", "lat", "lng"])
+    .where("source", "=", "bundled")
+    .orderBy("id")
+    .execute();
+  const townsByName = new Map<string, Town[]>();
+  for (const town of towns) {
+    const name = normalizeSearchText(town.name);
+    townsByName.set(name, [...(townsByName.get(name) ?? []), town]);
+  }
+  return townsByName;
+}

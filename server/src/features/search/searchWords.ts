@@ -1,0 +1,27 @@
+/**
+ * Splits `text` into lower-case words without diacritics or punctuation. "&" becomes "and" and
+ * "Saint" becomes "st". "%" and "_" are ordinary characters of a word.
+ */
+export function splitSearchWords(text: string): string[] {
+  const words = text
+    .replace(/['’‘`´ʼ]/g, "")
+    .normalize("NFKD")
+    .replace(/\p{Mark}/gu, "")
+    .toLowerCase()
+    .replace(/[&+]/g, " and ")
+    .match(/[\p{Letter}\p{Number}%_]+/gu);
+  return (words ?? []).map((word) => (word === "saint" ? "st" : word));
+}
+
+export function normalizeSearchText(text: string): string {
+  return splitSearchWords(text).join(" ");
+}
+
+/** Returns the prefixes of `word` that have at least `minLength` characters, including `word`. */
+export function listPrefixes(word: string, minLength = 1): string[] {
+  const prefixes = [];
+  for (let length = minLength; length <= word.length; length++) {
+    prefixes.push(word.slice(0, length));
+  }
+  return prefixes;
+}
