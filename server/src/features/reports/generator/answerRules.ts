@@ -154,6 +154,7 @@ export const ANSWER_RULES: Partial<Record<OptionKey, Observation>> = {
   "concerns.appearance": {
     deduction: 0,
     visitTimeframe: "routine",
+    finding: "You said how your teeth look bothers you. A dentist can talk through the options.",
     question: "What could improve how my teeth look, and what would it cost?",
   },
   "concerns.nervous": {

@@ -65,7 +65,8 @@ function describeUnusableSlots(slots: PhotoSlot[]): Observation {
 }
 
 function formatTeeth(teeth: ToothEntry[], possessive: "my" | "your"): string {
+  const fdiNumbers = teeth.map((tooth) => tooth.fdi);
   return teeth.length > MAX_NAMED_TOOTH_COUNT
-    ? `${teeth.length} teeth, shown on ${possessive} tooth map`
-    : `${possessive} ${formatList(teeth.map((tooth) => getToothName(tooth.fdi)))}`;
+    ? `${teeth.length} teeth (numbers ${formatList(fdiNumbers.map(String))})`
+    : `${possessive} ${formatList(fdiNumbers.map(getToothName))}`;
 }
