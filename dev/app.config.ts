@@ -1,0 +1,26 @@
+import type { ExpoConfig } from "expo/config";
+
+import releaseConfig from "../app.json";
+
+// Asset paths in app.json are relative to the repository root.
+const config: ExpoConfig = JSON.parse(
+  JSON.stringify(releaseConfig.expo).replaceAll('"./assets/', '"../assets/'),
+);
+
+export default {
+  ...config,
+  platforms: ["ios", "android", "web"],
+  ios: {
+    ...config.ios,
+    infoPlist: {
+      ...config.ios?.infoPlist,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+  },
+  web: { output: "single", lang: "en-GB", favicon: "../assets/splashIcon.png" },
+  experiments: { typedRoutes: false },
+  extra: {
+    serverPort: Number(process.env.PORT ?? 4000),
+    mapsStaticKey: process.env.MAPS_STATIC_KEY,
+  },
+} satisfies ExpoConfig;

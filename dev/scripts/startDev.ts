@@ -1,0 +1,50 @@
+import { existsSync } from "node:fs";
+import { createServer } from "node:net";
+import { parseArgs } from "node:util";
+
+import { concurrently } from "concurrently";
+
+function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+function isPortAvailable(port: string): Promise<boolean> {
+  return new Promise((resolve) => {
+    const server = createServer();
+    server.once("error", () => resolve(false));
+    server.listen(Number(port), "localhost", () => server.close(() => resolve(true)));
+  });
+}
+
+async function startDev(): Promise<void> {
+  const { lan: isLan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
+  const serverPort = process.env.PORT ?? "4000";
+  const appPort = process.env.APP_PORT ?? "8081";
+
+  if (!existsSync("server/node_modules")) {
+    exitWithError("The server's packages are not installed. Run: npm ci --prefix server");
+  }
+  if (!(await isPortAvailable(appPort))) {
+    exitWithError(`Port ${appPort} is in use. Stop its process or set APP_PORT to a free port.`);
+  }
+
+  // The server reports an unreachable database or a busy PORT itself, and its exit ends the run.
+  const { result } = concurrently(
+    [
+      {
+        command: "npm run dev --silent --prefix server",
+        env: { HOST: isLan ? "0.0.0.0" : "127.0.0.1" },
+      },
+      {
+        command: `wait-on tcp:127.0.0.1:${serverPort} && expo start dev --go --port ${appPort} --host ${isLan ? "lan" : "localhost"}`,
+        // Expo otherwise contacts its API and downloads React Native DevTools on start.
+        env: { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+      },
+    ],
+    { raw: true, killOthersOn: ["success", "failure"], successCondition: "first" },
+  );
+  await result.catch(() => process.exit(1));
+}
+
+void startDev();

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { Switch as NativeSwitch } from "react-native";
+
+import { useColors } from "@/hooks/ui/useColors";
+
+import { Row } from "./Row";
+
+interface SwitchProps {
+  label: string;
+  description?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  className?: string;
+}
+
+/** The platform's switch at the end of a labelled row. */
+export function Switch({
+  label,
+  description,
+  isOn,
+  onChange,
+  className,
+}: SwitchProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Row
+      title={label}
+      description={description}
+      className={className}
+      trailing={
+        <NativeSwitch
+          aria-label={label}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colors.outline, true: colors.brandGraphic }}
+          thumbColor={colors.onHero}
+          ios_backgroundColor={colors.outline}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { AppState } from "react-native";
+
+import { persistOptions, queryClient } from "@/api/queryClient";
+import { useServices } from "@/services/services";
+
+function subscribeToConnectivity(apiUrl: string): () => void {
+  // NetInfo's default reachabilityUrl is a Google host.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+  // Both fields are null until NetInfo has measured them.
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+  });
+}
+
+function subscribeToAppState(): () => void {
+  const subscription = AppState.addEventListener("change", (appState) => {
+    focusManager.setFocused(appState === "active");
+  });
+  return () => subscription.remove();
+}
+
+export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
+  const { apiUrl } = useServices();
+  useEffect(() => subscribeToConnectivity(apiUrl), [apiUrl]);
+  useEffect(() => subscribeToAppState(), []);
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
