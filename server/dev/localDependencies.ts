@@ -1,11 +1,11 @@
 import { APP_RETURN_URL, type Dependencies } from "../src/dependencies.ts";
 import { createDiskPhotoStore } from "../src/features/photos/diskPhotoStore.ts";
 import { createSmtpMailer } from "../src/mail/smtpMailer.ts";
-import { connectLocalIdentityProviders } from "./standIns/identityProvider.ts";
+import { connectLocalIdentityProviders } from "./standIns/oauthClients.ts";
 
 const RAISED_RATE_LIMIT = 1_000_000;
 
-type LocalOptions = Pick<Dependencies, "db" | "clock" | "logger" | "reportGenerator"> & {
+type LocalOptions = Pick<Dependencies, "db" | "clock" | "logger"> & {
   photoDirectory: string;
   smtpPort: number;
   standInUrl: string;

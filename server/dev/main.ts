@@ -1,8 +1,5 @@
 import { runCommand } from "../src/cli/runCommand.ts";
-import { createOnnxPhotoAnalyzer } from "../src/features/analysis/onnxPhotoAnalyzer.ts";
-import { createRuleBasedGenerator } from "../src/features/reports/generator/ruleBasedGenerator.ts";
+import { loadReportGenerator } from "../src/productionDependencies.ts";
 import { runDevServer } from "./runDevServer.ts";
 
-await runCommand(async () =>
-  runDevServer(createRuleBasedGenerator(await createOnnxPhotoAnalyzer())),
-);
+await runCommand(() => runDevServer(loadReportGenerator));

@@ -16,14 +16,16 @@ CREATE TABLE reports (
   mode text NOT NULL CHECK (mode IN ('photo', 'answersOnly')),
   status text NOT NULL CHECK (status IN ('draft', 'processing', 'ready', 'failed')),
   skip_unusable_photos boolean NOT NULL DEFAULT false,
+  -- The slot and reason of each photo that generation rejected and the user has not replaced.
+  rejected_photos jsonb NOT NULL DEFAULT '[]',
   content jsonb,
-  failure jsonb,
+  failure_code text,
   period_month text,
   created_at timestamptz NOT NULL,
   queued_at timestamptz,
   ready_at timestamptz,
   CHECK ((status = 'ready') = (num_nulls(content, period_month, ready_at) = 0)),
-  CHECK ((status = 'failed') = (failure IS NOT NULL))
+  CHECK ((status = 'failed') = (failure_code IS NOT NULL))
 );
 CREATE INDEX reports_user_id_index ON reports (user_id);
 CREATE INDEX reports_processing_index ON reports (queued_at) WHERE status = 'processing';

@@ -7,17 +7,21 @@ export const portSchema = z.coerce.number().int().min(1).max(65535);
 export const databaseUrlSchema = z
   .string()
   .regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL");
+export const processRoleSchema = z.enum(["all", "http", "jobs"]);
 export const logLevelSchema = z.enum(["debug", "info", "warn", "error", "silent"]);
 
-const privateKeySchema = z.string().transform((pem, context) => {
-  try {
-    // Environment files often hold a PEM key on one line, with "\n" for its line breaks.
-    return createPrivateKey(pem.replaceAll("\\n", "\n"));
-  } catch {
-    context.addIssue("must be a PEM private key");
-    return z.NEVER;
-  }
-});
+const privateKeySchema = z
+  .string()
+  .transform((pem, context) => {
+    try {
+      // Environment files often hold a PEM key on one line, with "\n" for its line breaks.
+      return createPrivateKey(pem.replaceAll("\\n", "\n"));
+    } catch {
+      context.addIssue("must be a PEM private key");
+      return z.NEVER;
+    }
+  })
+  .refine((key) => key.asymmetricKeyDetails?.namedCurve === "prime256v1", "must be a P-256 key");
 
 const photoStoreSchema = z.discriminatedUnion(
   "PHOTO_STORE",
@@ -38,7 +42,7 @@ const photoStoreSchema = z.discriminatedUnion(
 const configSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
-    PROCESS_ROLE: z.enum(["all", "http", "jobs"]).default("all"),
+    PROCESS_ROLE: processRoleSchema.default("all"),
     HOST: z.string().default("127.0.0.1"),
     PORT: portSchema.default(4000),
     LOG_LEVEL: logLevelSchema.default("info"),

@@ -28,7 +28,10 @@ export interface Dependencies {
   logger: Logger;
   photoStore: PhotoStore;
   mailer: Mailer;
-  reportGenerator: ReportGenerator;
   identityProviders: { apple: AppleProvider; google: GoogleProvider };
   settings: Settings;
+}
+
+export interface JobDependencies extends Dependencies {
+  reportGenerator: ReportGenerator;
 }

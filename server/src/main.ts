@@ -1,28 +1,31 @@
 import { createApp } from "./app.ts";
 import { runCommand } from "./cli/runCommand.ts";
 import { readConfig } from "./config.ts";
-import { assertDatabaseReachable, createDatabase, createPool } from "./db/database.ts";
+import { createDatabase, createServerPool } from "./db/database.ts";
+import { assertDatabaseMigrated } from "./db/migrateDatabase.ts";
 import { createLogger } from "./logger.ts";
-import { createProductionDependencies } from "./productionDependencies.ts";
+import { createProductionDependencies, loadReportGenerator } from "./productionDependencies.ts";
 import { stopOnSignal } from "./shutdown.ts";
 import { startServer } from "./startServer.ts";
 
 await runCommand(async () => {
   const config = readConfig(process.env);
-  await assertDatabaseReachable(config.DATABASE_URL);
+  await assertDatabaseMigrated(config.DATABASE_URL);
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createServerPool(config.DATABASE_URL, logger);
   const dependencies = await createProductionDependencies(config, createDatabase(pool), logger);
 
   const { PROCESS_ROLE: role, HOST: host, PORT: port } = config;
   const stopServer = await startServer({
     dependencies,
+    loadReportGenerator,
     pool,
     app: createApp(dependencies),
     role,
     host,
     port,
   });
+  const shutdown = stopOnSignal([stopServer]);
   logger.info({ role, host, port }, "Server started");
-  await stopOnSignal([stopServer]);
+  await shutdown;
 });

@@ -8,6 +8,7 @@ import { createGoogleProvider, GOOGLE_ENDPOINTS } from "./features/auth/googlePr
 import { createDiskPhotoStore } from "./features/photos/diskPhotoStore.ts";
 import type { PhotoStore } from "./features/photos/photoStore.ts";
 import { createS3PhotoStore } from "./features/photos/s3PhotoStore.ts";
+import type { ReportGenerator } from "./features/reports/generator/reportGenerator.ts";
 import { createRuleBasedGenerator } from "./features/reports/generator/ruleBasedGenerator.ts";
 import { createSmtpMailer, type SmtpOptions } from "./mail/smtpMailer.ts";
 import { systemClock } from "./time/clock.ts";
@@ -23,7 +24,6 @@ export async function createProductionDependencies(
     clock: systemClock,
     photoStore: await createPhotoStore(config),
     mailer: createSmtpMailer(getSmtpOptions(config), logger),
-    reportGenerator: createRuleBasedGenerator(await createOnnxPhotoAnalyzer()),
     identityProviders: createIdentityProviders(config),
     settings: {
       appReturnUrl: APP_RETURN_URL,
@@ -32,6 +32,10 @@ export async function createProductionDependencies(
       requestsPerMinute: { signIn: 30, search: 120, write: 60 },
     },
   };
+}
+
+export async function loadReportGenerator(): Promise<ReportGenerator> {
+  return createRuleBasedGenerator(await createOnnxPhotoAnalyzer());
 }
 
 async function createPhotoStore(config: Config): Promise<PhotoStore> {

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 
 /** Stops a component after its work in progress has finished. */
-export type StopFunction = () => Promise<void> | void;
+export type StopFunction = () => Promise<void>;
 
 /** Waits for SIGTERM or SIGINT, then calls `stopFunctions` in order. */
 export async function stopOnSignal(stopFunctions: StopFunction[]): Promise<void> {

@@ -2,4 +2,4 @@ import { runDevServer } from "../dev/runDevServer.ts";
 import { runCommand } from "../src/cli/runCommand.ts";
 import { FakeReportGenerator } from "./support/FakeReportGenerator.ts";
 
-await runCommand(() => runDevServer(new FakeReportGenerator()));
+await runCommand(() => runDevServer(async () => new FakeReportGenerator()));

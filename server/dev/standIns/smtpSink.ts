@@ -2,6 +2,7 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer, type SMTPServerOptions } from "smtp-server";
+import type { StopFunction } from "../../src/shutdown.ts";
 
 export interface ReceivedMail {
   to: string;
@@ -16,12 +17,31 @@ export interface SmtpSink {
   port: number;
   /** In order of arrival. */
   messages: ReceivedMail[];
-  stop: () => Promise<void>;
+  stop: StopFunction;
+  /** Listens on the same port again after `stop`. */
+  restart: () => Promise<void>;
 }
 
-/** Accepts mail on loopback and keeps it in memory. A `port` of 0 selects a free port. */
-export async function startSmtpSink(port = 0, options: SMTPServerOptions = {}): Promise<SmtpSink> {
+/** Accepts mail on a free loopback port and keeps it in memory. */
+export async function startSmtpSink(options: SMTPServerOptions = {}): Promise<SmtpSink> {
   const messages: ReceivedMail[] = [];
+  let smtpServer = await startSmtpServer(0, messages, options);
+  const { port } = smtpServer.server.address() as AddressInfo;
+  return {
+    port,
+    messages,
+    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    async restart() {
+      smtpServer = await startSmtpServer(port, messages, options);
+    },
+  };
+}
+
+async function startSmtpServer(
+  port: number,
+  messages: ReceivedMail[],
+  options: SMTPServerOptions,
+): Promise<SMTPServer> {
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
@@ -42,12 +62,6 @@ export async function startSmtpSink(port = 0, options: SMTPServerOptions = {}): 
     ...options,
   });
   smtpServer.on("error", (error) => console.warn(`SMTP sink connection error: ${error.message}`));
-  const server = smtpServer.listen(port, "127.0.0.1");
-  await once(server, "listening");
-
-  return {
-    port: (server.address() as AddressInfo).port,
-    messages,
-    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
-  };
+  await once(smtpServer.listen(port, "127.0.0.1"), "listening");
+  return smtpServer;
 }

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
+import { MINUTE_MS, SECOND_MS } from "../time/durations.ts";
 import type { AccountTables } from "./accountTables.ts";
 import type { DirectoryTables } from "./directoryTables.ts";
 import type { MessageTables } from "./messageTables.ts";
@@ -12,9 +13,16 @@ export type Tables = AccountTables & ReportTables & DirectoryTables & MessageTab
 export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 16;
-const CONNECTION_TIMEOUT_MS = 20_000;
+const CONNECTION_TIMEOUT_MS = 20 * SECOND_MS;
+/** Socket errors, and the SQLSTATEs of connection failures, shutdown and too many connections. */
+const CONNECTION_ERROR_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|080..|57P0.|53300)$/;
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+/** PostgreSQL ends an idle transaction, which frees the row locks of a machine that lost power. */
+export function createServerPool(databaseUrl: string, logger: Logger): pg.Pool {
+  return createPool(databaseUrl, logger, { idle_in_transaction_session_timeout: MINUTE_MS });
+}
+
+export function createPool(databaseUrl: string, logger: Logger, config?: pg.PoolConfig): pg.Pool {
   const types = new pg.TypeOverrides();
   // The default parser converts DATE to local midnight, which shifts it by the time zone.
   types.setTypeParser(pg.types.builtins.DATE, (value) => value);
@@ -22,7 +30,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
     types,
+    ...config,
   });
   // An "error" event without a listener would terminate the process when PostgreSQL restarts.
   const logError = (error: Error): void => logger.warn({ err: error }, "Database connection lost");
@@ -36,6 +46,11 @@ export function createDatabase(pool: pg.Pool): Database {
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+export function isConnectionError(error: unknown): boolean {
+  const code = error instanceof Error && "code" in error ? String(error.code) : "";
+  return CONNECTION_ERROR_CODE_PATTERN.test(code);
 }
 
 /** Throws a one-line error that names the server, without the password in `databaseUrl`. */

@@ -1,14 +1,13 @@
-import type { ColumnType, Generated, JSONColumnType, Selectable } from "kysely";
+import type { Generated, JSONColumnType, Selectable } from "kysely";
 import type { PhotoSlot } from "../features/analysis/photoAnalysis.ts";
 import type { LabelledAnswer } from "../features/questionnaires/schemas.ts";
 import type {
+  RejectedPhoto,
   ReportContent,
   ReportFailure,
   ReportMode,
   ReportStatus,
 } from "../features/reports/schemas.ts";
-
-type NullableJsonColumn<Value> = ColumnType<Value | null, string | null | undefined, string | null>;
 
 export interface ReportTables {
   questionnaires: {
@@ -24,8 +23,9 @@ export interface ReportTables {
     mode: ReportMode;
     status: ReportStatus;
     skipUnusablePhotos: Generated<boolean>;
-    content: NullableJsonColumn<ReportContent>;
-    failure: NullableJsonColumn<ReportFailure>;
+    rejectedPhotos: JSONColumnType<RejectedPhoto[], undefined>;
+    content: JSONColumnType<ReportContent | null, undefined>;
+    failureCode: ReportFailure["code"] | null;
     periodMonth: string | null;
     createdAt: Date;
     queuedAt: Date | null;

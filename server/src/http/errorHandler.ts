@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { z } from "zod";
+import { isConnectionError } from "../db/database.ts";
 import { MAX_BODY_BYTES } from "./bodyParsers.ts";
 import { ProblemError } from "./problem.ts";
 
@@ -19,6 +20,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 
 function toProblemError(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
+  // The photo store's and the providers' socket errors arrive wrapped in a ProblemError.
+  if (isConnectionError(error)) {
+    return new ProblemError("database_unavailable", "PostgreSQL did not answer");
+  }
   const clientError = clientErrorSchema.safeParse(error);
   if (!clientError.success) return new ProblemError("internal_error", "The request failed");
   if (clientError.data.status === 413) {

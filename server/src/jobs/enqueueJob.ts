@@ -19,3 +19,9 @@ export async function enqueueJob(
     )
   `.execute(transaction);
 }
+
+export async function enqueueMaintenanceJob(db: Database): Promise<void> {
+  await sql`
+    SELECT graphile_worker.add_job('runMaintenance', job_key => 'runMaintenance')
+  `.execute(db);
+}

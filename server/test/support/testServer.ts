@@ -1,63 +1,67 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { runOnce } from "graphile-worker";
 import supertest from "supertest";
-import { afterAll, beforeEach } from "vitest";
+import { afterAll, beforeEach, onTestFinished } from "vitest";
 import { createLocalDependencies } from "../../dev/localDependencies.ts";
-import { createLocalIdentityProvider } from "../../dev/standIns/identityProvider.ts";
-import { startSmtpSink } from "../../dev/standIns/smtpSink.ts";
-import { createStandInApp } from "../../dev/standIns/standInApp.ts";
+import { FREE_LOOPBACK_ADDRESS, startStandIns } from "../../dev/standIns/startStandIns.ts";
 import { createApp } from "../../src/app.ts";
+import type { Dependencies, JobDependencies } from "../../src/dependencies.ts";
 import { startHttpServer } from "../../src/http/startHttpServer.ts";
-import { createTasks } from "../../src/jobs/tasks.ts";
-import { createWorkerLogger } from "../../src/jobs/workerLogger.ts";
 import { createLogger } from "../../src/logger.ts";
 import { FakeReportGenerator } from "./FakeReportGenerator.ts";
 import { TEST_START_TIME, TestClock } from "./TestClock.ts";
 import { createTestDatabase } from "./testDatabase.ts";
 
+export const TEST_PUBLIC_URL = "https://api.toothnote.example.com";
+
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-const FREE_LOOPBACK_PORT = { host: "127.0.0.1", port: 0 };
-
-/** Starts the API and its stand-ins for one test file. Jobs run only in `runQueuedJobs`. */
+/**
+ * Starts the API and its stand-ins for one test file. Jobs run only when a test runs them. Each
+ * test starts at TEST_START_TIME with no jobs, mail or log lines; other rows persist.
+ */
 export async function startTestServer() {
   const database = await createTestDatabase();
   const photoDirectory = await mkdtemp(join(tmpdir(), "toothnote-test-"));
-  const smtpSink = await startSmtpSink();
-  const identityProvider = await createLocalIdentityProvider();
-  const standInApp = createStandInApp(identityProvider, smtpSink);
-  const standInServer = await startHttpServer(standInApp, FREE_LOOPBACK_PORT);
-  const standInUrl = `http://127.0.0.1:${standInServer.port}`;
+  const { url: standInUrl, identityProvider, smtpSink, stop: stopStandIns } = await startStandIns();
   const clock = new TestClock();
   const logLines: string[] = [];
 
-  const dependencies = await createLocalDependencies({
+  const localDependencies = await createLocalDependencies({
     db: database.db,
     clock,
     logger: createLogger("debug", { write: (line) => logLines.push(line) }),
-    reportGenerator: new FakeReportGenerator(),
     photoDirectory,
     smtpPort: smtpSink.port,
     standInUrl,
-    apiUrl: "https://api.toothnote.example.com",
+    apiUrl: TEST_PUBLIC_URL,
   });
-  const apiServer = await startHttpServer(createApp(dependencies), FREE_LOOPBACK_PORT);
+  const dependencies: JobDependencies = {
+    ...localDependencies,
+    reportGenerator: new FakeReportGenerator(),
+  };
+  const apiServer = await startHttpServer(createApp(dependencies), FREE_LOOPBACK_ADDRESS);
   const url = `http://127.0.0.1:${apiServer.port}`;
 
-  beforeEach(() => clock.setTime(TEST_START_TIME));
+  beforeEach(async () => {
+    clock.setTime(TEST_START_TIME);
+    smtpSink.messages.length = 0;
+    logLines.length = 0;
+    await database.pool.query(
+      "SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))",
+    );
+  });
   afterAll(async () => {
-    await Promise.all([apiServer.stop(), standInServer.stop(), smtpSink.stop()]);
+    await Promise.all([apiServer.stop(), stopStandIns()]);
     await rm(photoDirectory, { recursive: true });
   });
 
-  const api = supertest(url);
   return {
     ...database,
     url,
     standInUrl,
-    api,
+    api: supertest(url),
     dependencies,
     clock,
     identityProvider,
@@ -67,12 +71,14 @@ export async function startTestServer() {
   };
 }
 
-/** Runs every job that is due. A job that throws is rescheduled with backoff. */
-export async function runQueuedJobs({ dependencies, pool }: TestServer) {
-  await runOnce({
-    pgPool: pool,
-    taskList: createTasks(dependencies),
-    logger: createWorkerLogger(dependencies.logger),
-    noHandleSignals: true,
-  });
+/** Serves another API on the same database and stand-ins, until the current test ends. */
+export async function startServerVariant(
+  server: TestServer,
+  overrides: Partial<Dependencies>,
+): Promise<TestServer> {
+  const dependencies = { ...server.dependencies, ...overrides };
+  const apiServer = await startHttpServer(createApp(dependencies), FREE_LOOPBACK_ADDRESS);
+  onTestFinished(apiServer.stop);
+  const url = `http://127.0.0.1:${apiServer.port}`;
+  return { ...server, dependencies, url, api: supertest(url) };
 }

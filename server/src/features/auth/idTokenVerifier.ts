@@ -1,4 +1,4 @@
-import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
+import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import { z } from "zod";
 import { singleLineTextSchema } from "../../http/fieldSchemas.ts";
 import { ProblemError } from "../../http/problem.ts";
@@ -35,6 +35,10 @@ export function createIdTokenVerifier(options: VerifierOptions): IdTokenVerifier
   const getKey = createKeyResolver(options.jwksUrl);
   return async (idToken) => {
     try {
+      // Checked before the signature too, so that another issuer's token causes no key download.
+      if (!options.issuers.includes(decodeJwt(idToken).iss ?? "")) {
+        throw new ProblemError("invalid_id_token", "idToken has an unknown issuer");
+      }
       const { payload } = await jwtVerify(idToken, getKey, {
         issuer: options.issuers,
         audience: options.clientId,

@@ -1,9 +1,12 @@
+import { z } from "zod";
 import { ProblemError } from "../../http/problem.ts";
 import { SECOND_MS } from "../../time/durations.ts";
 
 const PROVIDER_TIMEOUT_MS = 5 * SECOND_MS;
 
-/** Posts to an OAuth endpoint. Status 400 is a refused grant; any other failure is an outage. */
+const oauthErrorSchema = z.object({ error: z.string() }).catch({ error: "unknown" });
+
+/** Posts to an OAuth endpoint. Only `invalid_grant` is the caller's fault; the rest are a 503. */
 export async function postProviderForm(
   url: string,
   fields: Record<string, string>,
@@ -16,6 +19,8 @@ export async function postProviderForm(
     throw new ProblemError("provider_unavailable", `POST ${url} failed`, { cause });
   });
   if (response.ok) return response;
-  const code = response.status === 400 ? "invalid_id_token" : "provider_unavailable";
-  throw new ProblemError(code, `POST ${url} returned status ${response.status}`);
+
+  const { error } = oauthErrorSchema.parse(await response.json().catch(() => null));
+  const code = error === "invalid_grant" ? "invalid_id_token" : "provider_unavailable";
+  throw new ProblemError(code, `POST ${url} returned status ${response.status}, error "${error}"`);
 }

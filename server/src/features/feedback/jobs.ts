@@ -1,4 +1,6 @@
+import type { Database } from "../../db/database.ts";
 import type { Dependencies } from "../../dependencies.ts";
+import { enqueueJob } from "../../jobs/enqueueJob.ts";
 import { quoteText } from "../../mail/quoteText.ts";
 import { assertProfile } from "../account/profile.ts";
 import { getUser } from "../account/queries.ts";
@@ -36,4 +38,14 @@ export function runSendFeedbackJob(
       .where("id", "=", feedbackId)
       .execute();
   });
+}
+
+/** Resets each unsent message's attempts. A user cannot resend one, so they must not run out. */
+export async function enqueueUnsentFeedback(db: Database): Promise<void> {
+  const rows = await db
+    .selectFrom("feedback")
+    .select("id")
+    .where("status", "=", "queued")
+    .execute();
+  for (const { id } of rows) await enqueueJob(db, "sendFeedback", id);
 }

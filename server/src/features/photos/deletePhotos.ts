@@ -37,6 +37,22 @@ export async function deleteUserPhotos(
   await deleteObjects(photoStore, photos);
 }
 
+/** Spares a photo whose retake has moved `purgeAfter` past `cutoff`. */
+export async function deleteExpiredPhoto(
+  transaction: Database,
+  photoStore: PhotoStore,
+  photoId: string,
+  cutoff: Date,
+): Promise<void> {
+  const photos = await transaction
+    .deleteFrom("photos")
+    .where("id", "=", photoId)
+    .where("purgeAfter", "<=", cutoff)
+    .returningAll()
+    .execute();
+  await deleteObjects(photoStore, photos);
+}
+
 async function deleteObjects(photoStore: PhotoStore, photos: PhotoRow[]): Promise<void> {
   try {
     for (const { storageKey } of photos) await photoStore.deletePhoto(storageKey);

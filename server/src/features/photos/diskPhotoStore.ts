@@ -10,11 +10,20 @@ export async function createDiskPhotoStore(directory: string): Promise<PhotoStor
 
   return {
     async writePhoto(storageKey, jpeg) {
-      await writeFile(getPartialPath(storageKey), jpeg, { mode: 0o600, flush: true });
-      await rename(getPartialPath(storageKey), getPath(storageKey));
+      const partialPath = getPartialPath(storageKey);
+      try {
+        await writeFile(partialPath, jpeg, { mode: 0o600, flush: true });
+        await rename(partialPath, getPath(storageKey));
+      } catch (error) {
+        await rm(partialPath, { force: true });
+        throw error;
+      }
     },
     readPhoto(storageKey) {
-      return readFile(getPath(storageKey));
+      return readFile(getPath(storageKey)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === "ENOENT") return null;
+        throw error;
+      });
     },
     async deletePhoto(storageKey) {
       await rm(getPartialPath(storageKey), { force: true });

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { S3 } from "@aws-sdk/client-s3";
+import { NoSuchKey, S3 } from "@aws-sdk/client-s3";
 import { SECOND_MS } from "../../time/durations.ts";
 import type { PhotoStore } from "./photoStore.ts";
 
@@ -29,9 +29,14 @@ export function createS3PhotoStore({ bucket, ...connection }: S3Options): PhotoS
       });
     },
     async readPhoto(storageKey) {
-      const { Body } = await s3.getObject({ Bucket: bucket, Key: storageKey });
-      assert(Body, `GetObject returned no body from bucket "${bucket}"`);
-      return Buffer.from(await Body.transformToByteArray());
+      try {
+        const { Body } = await s3.getObject({ Bucket: bucket, Key: storageKey });
+        assert(Body, `GetObject returned no body from bucket "${bucket}"`);
+        return Buffer.from(await Body.transformToByteArray());
+      } catch (error) {
+        if (error instanceof NoSuchKey) return null;
+        throw error;
+      }
     },
     async deletePhoto(storageKey) {
       await s3.deleteObject({ Bucket: bucket, Key: storageKey });

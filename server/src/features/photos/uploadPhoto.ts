@@ -1,5 +1,5 @@
 import type { Database } from "../../db/database.ts";
-import type { ReportRow } from "../../db/reportTables.ts";
+import type { PhotoRow, ReportRow } from "../../db/reportTables.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ProblemError } from "../../http/problem.ts";
 import { addDuration, DAY_MS } from "../../time/durations.ts";
@@ -25,15 +25,15 @@ export async function uploadPhoto(
   await getEditableReport(db, userId, reportId);
   const jpeg = await decodeUpload(photo);
 
-  await runWithUserLock(db, userId, async (transaction) => {
+  const { id, storageKey } = await runWithUserLock(db, userId, async (transaction) => {
     await getEditableReport(transaction, userId, reportId);
-    await upsertPhoto(transaction, { reportId, slot, isStored: false }, clock.now());
+    return upsertPendingPhoto(transaction, reportId, slot, clock.now());
   });
 
   return runWithUserLock(db, userId, async (transaction) => {
     const report = await getEditableReport(transaction, userId, reportId);
     const now = clock.now();
-    const storageKey = await upsertPhoto(transaction, { reportId, slot, isStored: true }, now);
+    await markPhotoStored(transaction, id, now);
     await photoStore.writePhoto(storageKey, jpeg).catch((cause: unknown) => {
       throw new ProblemError("storage_unavailable", "The photo store failed to write", { cause });
     });
@@ -68,20 +68,34 @@ async function decodeUpload(upload: Buffer): Promise<Buffer> {
   }
 }
 
-/** Returns the storageKey. */
-async function upsertPhoto(
+/** Keeps an existing row's `purgeAfter`, which applies until its object is overwritten. */
+function upsertPendingPhoto(
   transaction: Database,
-  { reportId, slot, isStored }: { reportId: string; slot: PhotoSlot; isStored: boolean },
+  reportId: string,
+  slot: PhotoSlot,
   now: Date,
-): Promise<string> {
-  const storageKey = `${reportId}-${slot}.jpg`;
-  const timestamps = { uploadedAt: now, purgeAfter: addDuration(now, PHOTO_RETENTION_MS) };
-  // Until the new object is stored, the previous object's purgeAfter must stay in force.
-  const changes = isStored ? { isStored, ...timestamps } : { isStored };
-  await transaction
+): Promise<PhotoRow> {
+  return transaction
     .insertInto("photos")
-    .values({ reportId, slot, storageKey, isStored, ...timestamps })
-    .onConflict((conflict) => conflict.columns(["reportId", "slot"]).doUpdateSet(changes))
-    .execute();
-  return storageKey;
+    .values({ reportId, slot, storageKey: `${reportId}-${slot}.jpg`, ...getTimestamps(now) })
+    .onConflict((conflict) =>
+      conflict.columns(["reportId", "slot"]).doUpdateSet({ isStored: false }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function markPhotoStored(transaction: Database, photoId: string, now: Date): Promise<void> {
+  const { numUpdatedRows } = await transaction
+    .updateTable("photos")
+    .set({ isStored: true, ...getTimestamps(now) })
+    .where("id", "=", photoId)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) {
+    throw new ProblemError("storage_unavailable", "The slot's photo was deleted during the upload");
+  }
+}
+
+function getTimestamps(now: Date): Pick<PhotoRow, "uploadedAt" | "purgeAfter"> {
+  return { uploadedAt: now, purgeAfter: addDuration(now, PHOTO_RETENTION_MS) };
 }

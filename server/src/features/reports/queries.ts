@@ -5,7 +5,7 @@ import type { ReportRow } from "../../db/reportTables.ts";
 import { ProblemError } from "../../http/problem.ts";
 import { listStoredPhotos } from "../photos/queries.ts";
 import type { LabelledAnswer } from "../questionnaires/schemas.ts";
-import type { ReadyReport, Report, ReportBase } from "./schemas.ts";
+import type { ReadyReport, Report, ReportBase, ReportFailure } from "./schemas.ts";
 
 export type ReportWithAnswers = ReportRow & { answers: LabelledAnswer[] };
 
@@ -41,7 +41,7 @@ export async function getReport(db: Database, userId: string, reportId: string):
     ...toReportBase(row),
     status: row.status,
     uploadedSlots: photos.map((photo) => photo.slot),
-    failure: row.failure,
+    failure: toReportFailure(row),
   };
 }
 
@@ -68,6 +68,10 @@ export async function listReadyReports(db: Database, userId: string): Promise<Re
 
 function toReportBase({ id, questionnaireId, mode, createdAt }: ReportRow): ReportBase {
   return { id, questionnaireId, mode, createdAt: createdAt.toISOString() };
+}
+
+function toReportFailure({ failureCode: code, rejectedPhotos }: ReportRow): ReportFailure | null {
+  return code && { code, slots: code === "photos_unusable" ? rejectedPhotos : [] };
 }
 
 function toReadyReport(row: ReportWithAnswers): ReadyReport {

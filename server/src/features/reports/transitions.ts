@@ -3,18 +3,27 @@ import type { ReportRow } from "../../db/reportTables.ts";
 import { enqueueJob } from "../../jobs/enqueueJob.ts";
 import { addDuration, SECOND_MS } from "../../time/durations.ts";
 import { getPeriodMonth } from "../../time/ukCalendar.ts";
-import { PHOTO_SLOTS } from "../analysis/photoAnalysis.ts";
+import { PHOTO_SLOTS, type PhotoSlot } from "../analysis/photoAnalysis.ts";
 import { listStoredPhotos } from "../photos/queries.ts";
 import type { ReportContent, ReportFailure } from "./schemas.ts";
 
 /** Shorter than the app's 90 s polling timeout, so that the app receives the failure. */
 export const PROCESSING_TIMEOUT_MS = 75 * SECOND_MS;
 
-export const GENERATION_FAILURE: ReportFailure = { code: "generation_failed", slots: [] };
-
 /** A draft or failed report accepts photos and can be resumed. */
 export function isReportEditable({ status }: ReportRow): boolean {
   return status === "draft" || status === "failed";
+}
+
+/** Lists the slots that generation requires and that `photos` lacks. */
+export function listMissingSlots(report: ReportRow, photos: { slot: PhotoSlot }[]): PhotoSlot[] {
+  if (report.mode === "answersOnly") return [];
+  const skippedPhotos = report.skipUnusablePhotos ? report.rejectedPhotos : [];
+  return PHOTO_SLOTS.filter((slot) => !hasSlot(photos, slot) && !hasSlot(skippedPhotos, slot));
+}
+
+function hasSlot(photos: { slot: PhotoSlot }[], slot: PhotoSlot): boolean {
+  return photos.some((photo) => photo.slot === slot);
 }
 
 /**
@@ -27,19 +36,20 @@ export async function advanceReport(
   now: Date,
 ): Promise<void> {
   const photos = await listStoredPhotos(transaction, report.id);
-  const missingSlots = PHOTO_SLOTS.filter((slot) => !photos.some((photo) => photo.slot === slot));
-  const rejections = report.failure?.slots.filter(({ slot }) => missingSlots.includes(slot)) ?? [];
-  const skippedSlotCount = report.skipUnusablePhotos ? rejections.length : 0;
-  const update = transaction.updateTable("reports").where("id", "=", report.id);
+  const rejectedPhotos = report.rejectedPhotos.filter(({ slot }) => !hasSlot(photos, slot));
+  const update = transaction
+    .updateTable("reports")
+    .set({ rejectedPhotos: JSON.stringify(rejectedPhotos) })
+    .where("id", "=", report.id);
 
-  if (report.mode === "answersOnly" || missingSlots.length === skippedSlotCount) {
-    await update.set({ status: "processing", failure: null, queuedAt: now }).execute();
+  if (listMissingSlots(report, photos).length === 0) {
+    await update.set({ status: "processing", failureCode: null, queuedAt: now }).execute();
     const taskName = report.mode === "photo" ? "generatePhotoReport" : "generateAnswersOnlyReport";
     await enqueueJob(transaction, taskName, report.id);
-  } else if (rejections.length > 0) {
-    await markReportFailed(transaction, report.id, { code: "photos_unusable", slots: rejections });
+  } else if (rejectedPhotos.length > 0 && !report.skipUnusablePhotos) {
+    await update.set({ status: "failed", failureCode: "photos_unusable" }).execute();
   } else {
-    await update.set({ status: "draft", failure: null }).execute();
+    await update.set({ status: "draft", failureCode: null }).execute();
   }
 }
 
@@ -63,21 +73,29 @@ export async function markReportReady(
 
 export async function markReportFailed(
   transaction: Database,
-  reportId: string,
-  failure: ReportFailure,
+  report: ReportRow,
+  { code, slots }: ReportFailure,
 ): Promise<void> {
+  const rejectedPhotos = JSON.stringify([...report.rejectedPhotos, ...slots]);
   await transaction
     .updateTable("reports")
-    .set({ status: "failed", failure: JSON.stringify(failure) })
-    .where("id", "=", reportId)
+    .set({ status: "failed", failureCode: code, rejectedPhotos })
+    .where("id", "=", report.id)
     .execute();
 }
 
 export async function failTimedOutReports(db: Database, now: Date): Promise<void> {
-  await db
-    .updateTable("reports")
-    .set({ status: "failed", failure: JSON.stringify(GENERATION_FAILURE) })
+  // SKIP LOCKED leaves a report alone while its result is being saved or it is being deleted.
+  const timedOutIds = db
+    .selectFrom("reports")
+    .select("id")
     .where("status", "=", "processing")
     .where("queuedAt", "<=", addDuration(now, -PROCESSING_TIMEOUT_MS))
+    .forUpdate()
+    .skipLocked();
+  await db
+    .updateTable("reports")
+    .set({ status: "failed", failureCode: "generation_failed" })
+    .where("id", "in", timedOutIds)
     .execute();
 }
