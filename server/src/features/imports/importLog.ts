@@ -1,7 +1,7 @@
 const PROGRESS_INTERVAL_MS = 2000;
-const MAX_EXAMPLE_COUNT = 3;
+const MAX_EXAMPLE_COUNT = 5;
 
-export interface SkippedRows {
+interface SkippedRows {
   reason: string;
   count: number;
   examples: string[];
@@ -10,6 +10,7 @@ export interface SkippedRows {
 /** Counts the rows that one import reads and skips, and reports its progress. */
 export class ImportLog {
   rowCount = 0;
+  skippedCount = 0;
   private readonly skippedByReason = new Map<string, SkippedRows>();
   private lastProgressAt = Date.now();
 
@@ -25,11 +26,16 @@ export class ImportLog {
   skip(reason: string, example?: string): void {
     const skipped = this.skippedByReason.get(reason) ?? { reason, count: 0, examples: [] };
     skipped.count++;
+    this.skippedCount++;
     if (example && skipped.examples.length < MAX_EXAMPLE_COUNT) skipped.examples.push(example);
     this.skippedByReason.set(reason, skipped);
   }
 
-  listSkipped(): SkippedRows[] {
-    return [...this.skippedByReason.values()];
+  /** Returns a line for each reason, followed by a line for each of its first rows. */
+  formatSkipped(): string[] {
+    return [...this.skippedByReason.values()].flatMap(({ reason, count, examples }) => [
+      `Skipped ${count}: ${reason}`,
+      ...examples.map((example) => `  ${example}`),
+    ]);
   }
 }

@@ -7,6 +7,7 @@ import { normalizeSearchText } from "../search/searchWords.ts";
 
 /** A town further than this from the postcode is a namesake of the one in the address. */
 const MAX_TOWN_DISTANCE_KM = 30;
+const MAX_CENTROID_DISTANCE_KM = 6;
 
 export interface PracticeLocation extends Coordinates {
   isApproximate: boolean;
@@ -37,15 +38,17 @@ export async function createGeocoder(
     const district = centroidByCode.get(getDistrict(postcode));
     const point = postcodeByCode.get(postcode) ?? sector ?? district;
     if (!point) return undefined;
-    const addressTown = addressLines
+    const addressTowns = addressLines
       .flatMap((line) => townsByName.get(normalizeSearchText(line)) ?? [])
-      .findLast((town) => computeDistanceKm(town, point) <= MAX_TOWN_DISTANCE_KM);
-    return {
-      lat: point.lat,
-      lng: point.lng,
-      isApproximate: point === district,
-      towns: [addressTown?.name, (sector ?? district)?.town].filter((name) => name !== undefined),
-    };
+      .filter((town) => computeDistanceKm(town, point) <= MAX_TOWN_DISTANCE_KM);
+    const townNames = [addressTowns.at(-1)?.name, (sector ?? district)?.town];
+    const isApproximate = point === district;
+    // A rural district holds several towns, and its centroid can be far from the one addressed.
+    const [addressTown = point] = addressTowns;
+    const isCentroidRemote =
+      isApproximate && computeDistanceKm(addressTown, point) > MAX_CENTROID_DISTANCE_KM;
+    const { lat, lng } = isCentroidRemote ? addressTown : point;
+    return { lat, lng, isApproximate, towns: townNames.filter((name) => name !== undefined) };
   };
 }
 

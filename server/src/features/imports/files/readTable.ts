@@ -1,6 +1,7 @@
 import { pipeline } from "node:stream";
 import { CsvError, parse } from "csv-parse";
 import { noop } from "es-toolkit";
+import type { ImportLog } from "../importLog.ts";
 import { findHeader, type Header, type TableFormat } from "./findHeader.ts";
 import { readText } from "./readText.ts";
 
@@ -15,8 +16,10 @@ export interface TableRow<Column extends string> {
 export async function* readTable<Column extends string>(
   paths: string[],
   format: TableFormat<Column>,
+  log: ImportLog,
 ): AsyncGenerator<TableRow<Column>> {
   for (const path of paths) {
+    log.reportProgress(`Reading ${path}`);
     const header = await findHeader(path, [format]);
     const columnIndexes = (Object.keys(format.columns) as Column[]).map(
       (column) => [column, header.columns.indexOf(column)] as const,
@@ -31,6 +34,7 @@ export async function* readTable<Column extends string>(
         const cells = {} as Record<Column, string>;
         for (const [column, index] of columnIndexes) cells[column] = cleanText(fields[index] ?? "");
         hasRows = true;
+        log.countRow();
         yield { position, cells };
       }
     } catch (error) {
@@ -39,6 +43,16 @@ export async function* readTable<Column extends string>(
     }
     if (!hasRows) throw new Error(`${path} is empty: it has a header and no rows`);
   }
+}
+
+export async function readAllRows<Column extends string>(
+  paths: string[],
+  format: TableFormat<Column>,
+  log: ImportLog,
+): Promise<TableRow<Column>[]> {
+  const rows = [];
+  for await (const row of readTable(paths, format, log)) rows.push(row);
+  return rows;
 }
 
 /** Trims `text`, and replaces each run of whitespace or control characters with one space. */

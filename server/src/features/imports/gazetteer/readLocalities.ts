@@ -50,8 +50,7 @@ const AREA_NAME_BY_ONS_NAME = new Map([
 /** Reads the towns, villages and neighbourhoods. One that spans a boundary has several rows. */
 export async function readLocalities(paths: string[], log: ImportLog): Promise<Locality[]> {
   const localities: Locality[] = [];
-  for await (const { position, cells } of readTable(paths, PLACE_NAMES_FORMAT)) {
-    log.countRow();
+  for await (const { position, cells } of readTable(paths, PLACE_NAMES_FORMAT, log)) {
     const coordinates = parseUkCoordinates(cells.lat, cells.lng);
     if (cells.kind.toUpperCase() !== "LOC") {
       log.skip("not a locality");

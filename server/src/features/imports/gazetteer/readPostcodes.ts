@@ -21,8 +21,7 @@ const POSTCODES_FORMAT: TableFormat<"code" | "lat" | "lng" | "terminatedOn"> = {
 
 /** Streams the postcodes that are in use and have coordinates. */
 export async function* readPostcodes(paths: string[], log: ImportLog): AsyncGenerator<Postcode> {
-  for await (const { position, cells } of readTable(paths, POSTCODES_FORMAT)) {
-    log.countRow();
+  for await (const { position, cells } of readTable(paths, POSTCODES_FORMAT, log)) {
     const code = parsePostcode(cells.code);
     const coordinates = parseUkCoordinates(cells.lat, cells.lng);
     if (/\d/.test(cells.terminatedOn)) log.skip("terminated postcode");

@@ -1,0 +1,92 @@
+import { difference, intersection, isEqual, isSubset } from "es-toolkit";
+import { splitNameWords } from "./searchTerms.ts";
+
+/** The parts of a name and address by which two records with one postcode are compared. */
+export interface PracticeIdentity {
+  nameKey: string;
+  /** The name without words such as "dental" and "practice". */
+  distinctiveWords: string[];
+  specialties: string[];
+  addressWords: string[];
+  firstLineKey: string;
+  buildingNumbers: string[];
+}
+
+const GENERIC_WORDS = new Set(
+  `associate associates at branch care center centre centres clinic clinics dental dentalcare
+  dentist dentistry dentists dr family group health healthcare house miss mr mrs ms of partners
+  partnership practice practices service services studio surgeon surgeons surgeries
+  surgery`.split(/\s+/),
+);
+
+// A specialist often rents a room in a general practice, under a similar name.
+const SPECIALTY_PATTERNS = [
+  /ortho|brace/,
+  /oralsurg/,
+  /endodon/,
+  /periodon/,
+  /hygien/,
+  /sedation/,
+  /referral/,
+  /emergency|urgent|outofhours|nightdent/,
+  /community|specialcare|nhs.*trust/,
+];
+
+const ABBREVIATIONS = new Map(Object.entries({ road: "rd", street: "st", avenue: "ave" }));
+const ROOM_PATTERN = /\b(units?|flat|suites?|rooms?|level|floor|office) [\d &/-]+[a-z]?\b/gi;
+
+export function buildIdentity(name: string, addressLines: string[]): PracticeIdentity {
+  const nameWords = splitAbbreviatedWords(name);
+  const nameKey = nameWords.join("");
+  // Some sources repeat the name as a line of the address.
+  const lines = addressLines.filter((line) => !/^\D*(dent|ortho|surgery)\D*$/i.test(line));
+  const streetAddress = lines.join(", ").replace(ROOM_PATTERN, "").toLowerCase();
+  return {
+    nameKey,
+    distinctiveWords: nameWords.filter((word) => !GENERIC_WORDS.has(word)),
+    specialties: SPECIALTY_PATTERNS.filter((pattern) => pattern.test(nameKey)).map(String),
+    addressWords: splitAbbreviatedWords(lines.join(" ")),
+    firstLineKey: lines.length > 1 ? splitAbbreviatedWords(lines[0] ?? "").join("") : "",
+    buildingNumbers: streetAddress.match(/\b\d+[a-z]?\b/g) ?? [],
+  };
+}
+
+/** A name such as "Dental Surgery" does not identify a practice in another building. */
+export function hasSameName(first: PracticeIdentity, second: PracticeIdentity): boolean {
+  if (first.nameKey !== second.nameKey) return false;
+  return first.distinctiveWords.length > 0 || !hasDifferentBuilding(first, second);
+}
+
+/** True for "Berkeley Dental" and "Berkeley Dental Clinic, Rickmansworth". */
+export function hasSimilarName(first: PracticeIdentity, second: PracticeIdentity): boolean {
+  if (!hasSameSpecialties(first, second)) return false;
+  if (first.distinctiveWords.join("") === second.distinctiveWords.join("")) {
+    return first.distinctiveWords.length > 0;
+  }
+  // Neighbours share their street and town, so those words are no evidence.
+  const addressWords = [...first.addressWords, ...second.addressWords];
+  const firstWords = difference(first.distinctiveWords, addressWords);
+  const secondWords = difference(second.distinctiveWords, addressWords);
+  if (firstWords.length === 0 || secondWords.length === 0) return false;
+  return isSubset(firstWords, secondWords) || isSubset(secondWords, firstWords);
+}
+
+export function hasSameSpecialties(first: PracticeIdentity, second: PracticeIdentity): boolean {
+  return isEqual(first.specialties, second.specialties);
+}
+
+export function hasSameBuilding(first: PracticeIdentity, second: PracticeIdentity): boolean {
+  if (intersection(first.buildingNumbers, second.buildingNumbers).length > 0) return true;
+  if (hasDifferentBuilding(first, second)) return false;
+  return first.firstLineKey !== "" && first.firstLineKey === second.firstLineKey;
+}
+
+/** False when either address has no building number. */
+export function hasDifferentBuilding(first: PracticeIdentity, second: PracticeIdentity): boolean {
+  if (first.buildingNumbers.length === 0 || second.buildingNumbers.length === 0) return false;
+  return intersection(first.buildingNumbers, second.buildingNumbers).length === 0;
+}
+
+function splitAbbreviatedWords(text: string): string[] {
+  return splitNameWords(text).map((word) => ABBREVIATIONS.get(word) ?? word);
+}
