@@ -3,6 +3,7 @@ export const queryKeys = {
   questions: ["questions"],
   reports: ["reports"],
   bookings: ["bookings"],
+  cameraPermission: ["cameraPermission"],
   /** One report in any status. Ready reports are stored offline through `reports`. */
   report: (reportId: string) => ["report", reportId] as const,
   places: (searchText: string) => ["places", searchText] as const,

@@ -1,0 +1,1 @@
+export { NewReportStack as default } from "@/components/questionnaire/NewReportStack";
