@@ -1,0 +1,1 @@
+export { ToothListScreen as default } from "@/components/reports/ToothListScreen";

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Allowance } from "@/api/generated";
+import { StartReportButton } from "@/components/reports/StartReportButton";
+import { Text } from "@/components/ui";
+import { formatDayAndMonth } from "@/helpers/dates/formatDate";
+import { useIsOnline } from "@/hooks/network/useIsOnline";
+
+import { HeroCard } from "./HeroCard";
+
+export function AllowanceCard({ allowance }: { allowance: Allowance }): ReactElement {
+  const { t } = useTranslation("home");
+  const isOnline = useIsOnline();
+  const isUsed = allowance.remainingCount === 0;
+  const resetMessage = t("allowance.reset", { date: formatDayAndMonth(allowance.resetDate) });
+  return (
+    <HeroCard
+      title={t("allowance.remaining", { count: allowance.remainingCount })}
+      description={isUsed ? resetMessage : t("allowance.duration")}
+    >
+      <StartReportButton variant="onHero" />
+      {!isOnline && (
+        <Text variant="secondary" color="onHero" className="-my-1 text-center">
+          {t("start.offlineReason")}
+        </Text>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { RowGroup, SectionHeading, Text } from "@/components/ui";
+
+export function QuestionsSection({ questions }: { questions: string[] }): ReactElement {
+  const { t } = useTranslation("reports");
+  return (
+    <>
+      <SectionHeading title={t("questionsTitle")} />
+      <RowGroup isDashed>
+        {questions.map((question, index) => (
+          <View key={question} accessible className="flex-row items-start gap-3 py-3.5">
+            <View className="h-7 w-7 items-center justify-center rounded-full bg-brand-tint">
+              <Text
+                variant="secondary"
+                color="brand"
+                maxFontSizeMultiplier={1.3}
+                className="font-bold"
+              >
+                {index + 1}
+              </Text>
+            </View>
+            <Text className="flex-1 pt-0.5">{question}</Text>
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

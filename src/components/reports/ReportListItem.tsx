@@ -1,0 +1,31 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { ReadyReport } from "@/api/generated";
+import { Card, RailedRow, Text } from "@/components/ui";
+import { formatLongDate } from "@/helpers/dates/formatDate";
+import { getReportSummary, TIMEFRAME_TONES } from "@/helpers/reports/reportSummary";
+
+import { ReportPills } from "./ReportPills";
+import { ScoreDial } from "./ScoreDial";
+
+export function ReportListItem({ report }: { report: ReadyReport }): ReactElement {
+  const router = useRouter();
+  return (
+    <Card onPress={() => router.navigate(`/reports/${report.id}`)}>
+      <RailedRow tone={TIMEFRAME_TONES[report.visitTimeframe]}>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text variant="label">{formatLongDate(report.readyAt)}</Text>
+            <Text variant="secondary" color="muted">
+              {getReportSummary(report).headline}
+            </Text>
+            <ReportPills report={report} />
+          </View>
+          <ScoreDial report={report} size="small" />
+        </View>
+      </RailedRow>
+    </Card>
+  );
+}
