@@ -1,12 +1,14 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { about } from "./resources/about";
 import { auth } from "./resources/auth";
 import { bookings } from "./resources/bookings";
 import { capture } from "./resources/capture";
 import { common } from "./resources/common";
 import { errors } from "./resources/errors";
 import { home } from "./resources/home";
+import { matches } from "./resources/matches";
 import { more } from "./resources/more";
 import { practices } from "./resources/practices";
 import { processing } from "./resources/processing";
@@ -16,12 +18,14 @@ import { reports } from "./resources/reports";
 import { urgentHelp } from "./resources/urgentHelp";
 
 const englishResources = {
+  about,
   auth,
   bookings,
   capture,
   common,
   errors,
   home,
+  matches,
   more,
   practices,
   processing,

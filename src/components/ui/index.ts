@@ -11,6 +11,7 @@ export { FieldError } from "./FieldError";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconDisc } from "./IconDisc";
+export { IconLabel } from "./IconLabel";
 export { Notice } from "./Notice";
 export { Pill } from "./Pill";
 export { RailedRow } from "./RailedRow";

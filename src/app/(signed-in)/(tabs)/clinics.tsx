@@ -1,0 +1,1 @@
+export { ClinicsScreen as default } from "@/components/practices/ClinicsScreen";

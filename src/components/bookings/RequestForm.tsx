@@ -1,0 +1,92 @@
+import { type ReactElement, useEffect, useRef } from "react";
+import { Controller, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
+
+import type { Practice } from "@/api/generated";
+import { Screen, SubmitBar, UnsavedChangesGuard } from "@/components/app";
+import { Checkbox, IconDisc, Row, RowGroup } from "@/components/ui";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useRequestBlocker } from "@/hooks/bookings/useRequestBlocker";
+import { useRequestForm } from "@/hooks/bookings/useRequestForm";
+
+import { EmailContentOptions } from "./EmailContentOptions";
+import { NoteField } from "./NoteField";
+import { RequestBlockerNotice } from "./RequestBlockerNotice";
+
+interface RequestFormProps {
+  header: ReactElement;
+  practice: Practice;
+  /** The report whose matches led here. */
+  reportId?: string;
+}
+
+export function RequestForm({ header, practice, reportId }: RequestFormProps): ReactElement {
+  const { t } = useTranslation("bookings", { keyPrefix: "form" });
+  const email = useAccount().data?.email;
+  const blocker = useRequestBlocker(practice);
+  const { control, report, draft, isSending, isQueued, error, setIncludeSummary, submitRequest } =
+    useRequestForm(practice.id, reportId);
+  const { errors, submitCount } = useFormState({ control });
+  const scrollRef = useRef<ScrollView>(null);
+  // The request that was just queued is itself a blocker.
+  const isBlocked = blocker !== null && !isQueued;
+  // react-hook-form focuses an invalid note, which scrolls it into view.
+  const isOnlyConsentMissing = Boolean(errors.hasConsent) && !errors.note;
+
+  useEffect(() => {
+    if (isOnlyConsentMissing) scrollRef.current?.scrollToEnd();
+  }, [isOnlyConsentMissing, submitCount]);
+
+  useEffect(() => {
+    if (isBlocked) scrollRef.current?.scrollTo({ y: 0 });
+  }, [isBlocked]);
+
+  const submitBar = (
+    <SubmitBar
+      label={t("submit")}
+      icon="send"
+      offlineMessage={t("submitOffline")}
+      isBusy={isSending || isQueued}
+      isDisabled={isBlocked}
+      error={isBlocked ? null : error}
+      onSubmit={submitRequest}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={submitBar} scrollRef={scrollRef}>
+      {isBlocked && <RequestBlockerNotice isAlert practice={practice} blocker={blocker} />}
+      <RowGroup>
+        <Row
+          accessible
+          leading={<IconDisc icon="tooth" />}
+          title={practice.name}
+          description={email ? t("repliesTo", { email }) : undefined}
+        />
+      </RowGroup>
+      <NoteField control={control} scrollRef={scrollRef} />
+      <EmailContentOptions
+        practiceName={practice.name}
+        report={report}
+        draft={draft}
+        onIncludeSummaryChange={setIncludeSummary}
+      />
+      <Controller
+        control={control}
+        name="hasConsent"
+        render={({ field, fieldState }) => (
+          <Checkbox
+            label={t(draft.includeSummary ? "consentWithSummary" : "consent", {
+              practiceName: practice.name,
+            })}
+            isChecked={field.value}
+            error={fieldState.error && t("consentRequired")}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <UnsavedChangesGuard hasUnsavedChanges={draft.note.trim() !== "" && !isQueued} />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useIsFetching } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { toJSONSchema } from "zod/mini";
+
+import type { Place, Priority, Treatment } from "@/api/generated";
+import { zSearchPlacesQuery } from "@/api/generated/zod.gen";
+import { queryKeys } from "@/api/queryKeys";
+import { Screen, ScreenHeader, ScreenTitle } from "@/components/app";
+import { SearchHint } from "@/components/search/SearchHint";
+import { EmptyState, FieldError, SearchField } from "@/components/ui";
+import { useMatchCriteriaForm } from "@/hooks/matches/useMatchCriteriaForm";
+import { useIsOnline } from "@/hooks/network/useIsOnline";
+import { useSearchInput } from "@/hooks/search/useSearchInput";
+
+import { LocationActionBar } from "./LocationActionBar";
+import { PlaceCard } from "./PlaceCard";
+import { PlaceSuggestions } from "./PlaceSuggestions";
+import { PriorityChooser } from "./PriorityChooser";
+import { TreatmentSheet } from "./TreatmentSheet";
+
+const QUERY_LIMITS = toJSONSchema(zSearchPlacesQuery.shape.q);
+
+export function LocationScreen(): ReactElement {
+  const { t } = useTranslation("matches", { keyPrefix: "location" });
+  const { id: reportId } = useLocalSearchParams<{ id: string }>();
+  const isOnline = useIsOnline();
+  const form = useMatchCriteriaForm(reportId);
+  const { searchText, status, minLength, clearText, fieldProps } = useSearchInput(QUERY_LIMITS);
+  const isFetching = useIsFetching({ queryKey: queryKeys.places(searchText) }) > 0;
+  const [isTreatmentSheetOpen, setIsTreatmentSheetOpen] = useState(false);
+  const confirmablePlace = status === "empty" ? form.place : null;
+
+  function selectPlace(place: Place): void {
+    Keyboard.dismiss();
+    clearText();
+    form.updateSelection({ place });
+  }
+
+  function selectPriority(priority: Priority): void {
+    if (priority === "treatment") setIsTreatmentSheetOpen(true);
+    else form.updateSelection({ priority });
+  }
+
+  function selectTreatment(treatment: Treatment): void {
+    setIsTreatmentSheetOpen(false);
+    form.updateSelection({ priority: "treatment", treatment });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t("header")} />}
+      footer={
+        confirmablePlace && (
+          <LocationActionBar form={form} onChooseTreatment={() => setIsTreatmentSheetOpen(true)} />
+        )
+      }
+    >
+      <ScreenTitle title={t("title")} className="pt-0" />
+      <SearchField
+        label={t("searchLabel")}
+        placeholder={t(form.place ? "searchAgainPlaceholder" : "searchLabel")}
+        autoFocus={!form.place && isOnline}
+        autoCapitalize="words"
+        isBusy={isFetching}
+        {...fieldProps}
+      />
+      {!isOnline && <SearchHint message={t("offlineMessage")} />}
+      {isOnline && status === "tooShort" && (
+        <SearchHint message={t("tooShort", { count: minLength })} />
+      )}
+      {status === "searchable" && (
+        <PlaceSuggestions searchText={searchText} onSelect={selectPlace} />
+      )}
+      {status !== "searchable" && !confirmablePlace && (
+        <EmptyState icon="pin" title={t("idleTitle")} description={t("idleMessage")} />
+      )}
+      {confirmablePlace && (
+        <>
+          <PlaceCard place={confirmablePlace} isRemembered={form.isPlaceRemembered} />
+          {form.isPlaceUnknown && <FieldError message={t("placeUnknown")} />}
+          <PriorityChooser
+            selectedPriority={form.priority}
+            treatment={form.treatment}
+            onSelect={selectPriority}
+          />
+        </>
+      )}
+      <TreatmentSheet
+        isOpen={isTreatmentSheetOpen}
+        selectedTreatment={form.treatment}
+        onSelect={selectTreatment}
+        onClose={() => setIsTreatmentSheetOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Treatment } from "@/api/generated";
+import { zTreatment } from "@/api/generated/zod.gen";
+import { Chip, Sheet } from "@/components/ui";
+
+interface TreatmentSheetProps {
+  isOpen: boolean;
+  selectedTreatment?: Treatment;
+  onSelect: (treatment: Treatment) => void;
+  onClose: () => void;
+}
+
+export function TreatmentSheet({
+  isOpen,
+  selectedTreatment,
+  onSelect,
+  onClose,
+}: TreatmentSheetProps): ReactElement {
+  const { t } = useTranslation("matches");
+  return (
+    <Sheet isOpen={isOpen} title={t("treatment.title")} onClose={onClose}>
+      <View
+        role="radiogroup"
+        aria-label={t("treatment.title")}
+        className="flex-row flex-wrap gap-2"
+      >
+        {zTreatment.options.map((treatment) => (
+          <Chip
+            key={treatment}
+            role="radio"
+            label={treatment}
+            isSelected={treatment === selectedTreatment}
+            onPress={() => onSelect(treatment)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { useRouter } from "expo-router";
+import { useEffect } from "react";
+import { type Control, useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+
+import {
+  type BookingInput,
+  type BookingPreviewInput,
+  createBooking,
+  type ReadyReport,
+} from "@/api/generated";
+import {
+  type RequestFormInput,
+  type RequestFormOutput,
+  requestFormSchema,
+} from "@/helpers/bookings/requestFormSchema";
+import { useReports } from "@/hooks/reports/useReports";
+
+import { useQueueBooking } from "./useQueueBooking";
+
+export type RequestFormControl = Control<RequestFormInput, unknown, RequestFormOutput>;
+
+interface RequestFormState {
+  control: RequestFormControl;
+  /** The report whose summary can be attached: `sourceReportId`'s, or else the latest. */
+  report: ReadyReport | undefined;
+  /** The current field values, as both the preview and the request send them. */
+  draft: BookingPreviewInput;
+  isSending: boolean;
+  isQueued: boolean;
+  error: Error | null;
+  setIncludeSummary: (includeSummary: boolean) => void;
+  submitRequest: () => void;
+}
+
+export function useRequestForm(practiceId: string, sourceReportId?: string): RequestFormState {
+  const router = useRouter();
+  const { data: reports } = useReports();
+  const report = reports?.find(({ id }) => id === sourceReportId) ?? reports?.[0];
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: standardSchemaResolver(requestFormSchema),
+    defaultValues: { note: "", includeSummary: false, hasConsent: false },
+  });
+  const [note, includeSummary] = useWatch({ control, name: ["note", "includeSummary"] });
+  const draft = { practiceId, reportId: includeSummary ? report?.id : null, note, includeSummary };
+  const {
+    queueBooking,
+    isPending: isSending,
+    isSuccess: isQueued,
+    error,
+  } = useQueueBooking(practiceId, (body: BookingInput) => createBooking({ body }));
+
+  // An effect runs after UnsavedChangesGuard is disabled. dismissTo pops the form off the stack.
+  useEffect(() => {
+    if (isQueued) router.dismissTo("/bookings");
+  }, [isQueued, router]);
+
+  function setIncludeSummary(isIncluded: boolean): void {
+    setValue("includeSummary", isIncluded);
+    // Consent that was given without the summary does not cover it.
+    if (isIncluded) setValue("hasConsent", false);
+  }
+
+  function submitRequest(): void {
+    Keyboard.dismiss();
+    void handleSubmit(({ hasConsent }) => queueBooking({ ...draft, hasConsent }))();
+  }
+
+  return { control, report, draft, isSending, isQueued, error, setIncludeSummary, submitRequest };
+}
