@@ -3,8 +3,6 @@ import { defineConfig } from "@playwright/test";
 import { environment } from "./e2e/environment";
 import { createLaunchOptions } from "./e2e/launchOptions";
 
-const appUrl = `http://127.0.0.1:${environment.appPort}`;
-
 export default defineConfig({
   outputDir: `${environment.outputDirectory}/playwright`,
   reporter: "list",
@@ -17,7 +15,7 @@ export default defineConfig({
     { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
   ],
   use: {
-    baseURL: appUrl,
+    baseURL: environment.appUrl,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/London",
@@ -40,7 +38,7 @@ export default defineConfig({
     },
     {
       command: `npx sirv "${environment.exportDirectory}" --single --quiet --host 127.0.0.1 --port ${environment.appPort}`,
-      url: appUrl,
+      url: environment.appUrl,
     },
   ],
 });

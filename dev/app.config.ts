@@ -17,7 +17,7 @@ export default {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
     },
   },
-  web: { output: "single", lang: "en-GB", favicon: "../assets/splashIcon.png" },
+  web: { output: "single", lang: "en-GB" },
   experiments: { typedRoutes: false },
   extra: {
     serverPort: Number(process.env.PORT ?? 4000),

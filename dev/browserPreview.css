@@ -1,5 +1,6 @@
 /* Inter is close to both phones' system fonts. Icons set their font inline, which takes priority. */
-body [dir="auto"] {
+body [dir="auto"],
+svg text {
   font-family: Inter, system-ui, sans-serif;
   -webkit-font-smoothing: antialiased;
 }
@@ -12,6 +13,11 @@ body [dir="auto"] {
 /* A phone draws neither scroll bars nor a focus ring around a text input. */
 * {
   scrollbar-width: none;
+}
+
+/* Tailwind's reset overrides placeholderTextColor. */
+body [dir="auto"]::placeholder {
+  color: var(--color-muted);
 }
 
 input:focus,

@@ -7,6 +7,7 @@ const serverPort = Number(process.env.E2E_PORT ?? 4010);
 export const environment = {
   serverPort,
   appPort: serverPort + 4,
+  appUrl: `http://127.0.0.1:${serverPort + 4}`,
   apiUrl: `http://127.0.0.1:${serverPort}`,
   standInUrl: `http://127.0.0.1:${serverPort + 1}`,
   databaseUrl:

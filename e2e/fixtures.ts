@@ -82,9 +82,14 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
 }
 
 export const test = baseTest.extend<Fixtures>({
-  storageState: async ({ baseURL = "" }, provide) => {
-    const localStorage = [{ name: "dev.serverPort", value: String(environment.serverPort) }];
-    await provide({ cookies: [], origins: [{ origin: baseURL, localStorage }] });
+  storageState: {
+    cookies: [],
+    origins: [
+      {
+        origin: environment.appUrl,
+        localStorage: [{ name: "dev.serverPort", value: String(environment.serverPort) }],
+      },
+    ],
   },
 
   expectedConsoleErrors: [

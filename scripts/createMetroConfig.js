@@ -4,7 +4,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
 const REPOSITORY_ROOT = path.resolve(__dirname, "..");
-const EXCLUDED_DIRECTORIES = ["server", "training", ".output"];
+const EXCLUDED_DIRECTORIES = ["server/node_modules", "server/dist", "training", ".output"];
 
 function createDirectoryPattern(directory) {
   const prefix = path.join(REPOSITORY_ROOT, directory, path.sep);

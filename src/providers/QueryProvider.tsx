@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { HttpStatusCode } from "axios";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
 
@@ -9,7 +10,10 @@ import { useServices } from "@/services/services";
 
 function subscribeToConnectivity(apiUrl: string): () => void {
   // NetInfo's default reachabilityUrl is a Google host.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.status === HttpStatusCode.NoContent,
+  });
   // Both fields are null until NetInfo has measured them.
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);

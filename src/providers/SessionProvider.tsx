@@ -18,7 +18,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       configureHttpClient({
         apiUrl: services.apiUrl,
         getSessionToken: () => useSessionStore.getState().sessionToken,
-        onSessionRejected: () => void endSession(services, { hasExpired: true }),
+        onSessionRejected: () => void endSession(services, "expired"),
       }),
     [services],
   );

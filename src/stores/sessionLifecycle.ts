@@ -4,7 +4,7 @@ import { queryKeys } from "@/api/queryKeys";
 import type { Services } from "@/services/services";
 
 import { clearUserData } from "./clearUserData";
-import { useSessionStore } from "./sessionStore";
+import { type SessionEndReason, useSessionStore } from "./sessionStore";
 
 export async function restoreSession(services: Services): Promise<void> {
   // Android's Keystore throws when it has lost the key; the user then signs in again.
@@ -21,11 +21,11 @@ export async function startSession(
   await clearQueryCache();
   await services.sessionTokenStorage.writeToken(sessionToken);
   queryClient.setQueryData(queryKeys.account, account);
-  useSessionStore.setState({ sessionToken, hasExpired: false });
+  useSessionStore.setState({ sessionToken, endReason: null });
 }
 
 /** The one exit for sign-out, account deletion and a rejected token. */
-export async function endSession(services: Services, { hasExpired = false } = {}): Promise<void> {
-  useSessionStore.setState({ sessionToken: null, hasExpired });
+export async function endSession(services: Services, endReason: SessionEndReason): Promise<void> {
+  useSessionStore.setState({ sessionToken: null, endReason });
   await clearUserData(services);
 }

@@ -1,16 +1,18 @@
 import { create } from "zustand";
 
+export type SessionEndReason = "signedOut" | "expired" | "accountDeleted";
+
 interface SessionState {
   isRestored: boolean;
   sessionToken: string | null;
-  /** True after the server rejected the last session's token. */
-  hasExpired: boolean;
+  /** Why the last session ended, if it ended since launch. */
+  endReason: SessionEndReason | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   isRestored: false,
   sessionToken: null,
-  hasExpired: false,
+  endReason: null,
 }));
 
 export function useIsSignedIn(): boolean {

@@ -36,7 +36,11 @@ export function Row({
   return (
     <Surface
       onPress={onPress}
-      className={twMerge("min-h-[52px] flex-row items-center gap-3 py-3", className)}
+      className={twMerge(
+        "min-h-[52px] flex-row items-center gap-3",
+        description ? "py-3" : "py-2",
+        className,
+      )}
       {...surfaceProps}
     >
       {icon ? <Icon name={icon} color={color} /> : leading}

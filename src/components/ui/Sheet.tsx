@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, use } from "react";
+import { type ReactElement, type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, View, type ViewProps } from "react-native";
+import { Keyboard, Modal, Pressable, View, type ViewProps } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -48,6 +48,10 @@ export function Sheet({
   const { t } = useTranslation();
   const scheme = use(ColorSchemeContext);
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   function requestClose(): void {
     if (isDismissible) onClose();

@@ -30,6 +30,12 @@ export const common = {
     bookings: "Bookings",
     more: "More",
   },
+  unsavedChanges: {
+    title: "Leave this screen?",
+    message: "What you've typed here will be lost.",
+    confirm: "Leave",
+    cancel: "Keep editing",
+  },
   notFound: {
     title: "We can't find that page",
     message: "The link may be old or mistyped.",

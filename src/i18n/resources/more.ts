@@ -1,1 +1,57 @@
-export const more = {} as const;
+export const more = {
+  title: "More",
+  profile: "Profile",
+  sections: { preferences: "Preferences", support: "Support", account: "Account" },
+  urgentHelp: "Urgent help",
+  about: "About",
+  appearance: {
+    title: "Appearance",
+    description: "System follows your phone's own setting.",
+    options: { system: "System", light: "Light", dark: "Dark" },
+  },
+  feedback: {
+    title: "Feedback",
+    heading: "How can we do better?",
+    description: "Tell us what works and what doesn't. A real person reads every message.",
+    label: "Your feedback",
+    placeholder: "An idea, a problem or something you liked",
+    send: "Send feedback",
+    sentTitle: "Thank you",
+    sentMessage: "Your feedback is on its way to the Toothnote team.",
+  },
+  contact: {
+    title: "Contact",
+    heading: "Talk to a real person",
+    description: "Ask us about the app, your account or your data. We'll reply to {{email}}.",
+    label: "Your message",
+    placeholder: "What can we help with?",
+    send: "Send message",
+    sentTitle: "Message sent",
+    sentMessage: "We'll reply to {{email}}.",
+  },
+  support: {
+    unknownEmail: "your contact email",
+    bodyMissing: "Write a few words first.",
+    bodyTooLong: "That's too long. Keep it to {{limit}} characters.",
+    bodyInvalid: "Your message has a hidden character that we can't send. Try typing it in.",
+    offline: "Connect to the internet to send this.",
+    urgentTitle: "We can't give dental advice.",
+    urgentMessage: "In pain? Get urgent help.",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    message:
+      "Your reports and requests stay in your account. Any unfinished report is removed from this phone.",
+  },
+  deleteAccount: {
+    action: "Delete account",
+    title: "Delete your account?",
+    message:
+      "This deletes your photos at once, then your reports, requests and profile. It can't be undone.",
+    sentEmailNote: "Emails already sent to clinics can't be taken back.",
+    confirm: "Delete my account",
+    cancel: "Keep my account",
+    failed: "We couldn't finish deleting your account. {{reason}}",
+  },
+} as const;

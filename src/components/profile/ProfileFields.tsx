@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { Controller, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card, Checkbox, Notice, TextField } from "@/components/ui";
+import { getAgeGroup } from "@/helpers/profile/dateOfBirth";
+import type { ProfileForm } from "@/hooks/account/useProfileForm";
+
+import { DateOfBirthField } from "./DateOfBirthField";
+
+export function ProfileFields({
+  form: { control, setFocus },
+}: {
+  form: ProfileForm;
+}): ReactElement {
+  const { t } = useTranslation("profile");
+  const ageGroup = getAgeGroup(useWatch({ control, name: "dateOfBirth" }));
+  return (
+    <View className="gap-4">
+      <Controller
+        control={control}
+        name="displayName"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t("name.label")}
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error?.message}
+            autoCapitalize="words"
+            autoComplete="name"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus("dateOfBirth")}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="dateOfBirth"
+        render={({ field, fieldState }) => (
+          <DateOfBirthField
+            ref={field.ref}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      {ageGroup !== "adult" && (
+        <Notice
+          isAlert
+          icon="cameraOff"
+          title={t("minorNote.title")}
+          message={t("minorNote.message")}
+        />
+      )}
+      <Controller
+        control={control}
+        name="email"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t("email.label")}
+            hint={t("email.hint")}
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error?.message}
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            keyboardType="email-address"
+            returnKeyType="done"
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="hasHealthDataConsent"
+        render={({ field, fieldState }) => (
+          <Card className={fieldState.error ? "border-concern pt-1.5" : "py-1.5"}>
+            <Checkbox
+              label={t(`consent.${ageGroup}`)}
+              isChecked={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          </Card>
+        )}
+      />
+    </View>
+  );
+}
