@@ -32,9 +32,16 @@ export function createSmtpMailer(options: SmtpOptions, logger: Logger): Mailer {
   const [, domain] = fromAddress.split("@");
 
   return {
-    async sendMail({ id, ...mail }) {
+    async sendMail({ id, to, replyTo, subject, text }) {
       try {
-        await transport.sendMail({ ...mail, from, messageId: `<${id}@${domain}>` });
+        await transport.sendMail({
+          messageId: `<${id}@${domain}>`,
+          from,
+          to,
+          replyTo: { ...replyTo, name: escapeEncodedWords(replyTo.name) },
+          subject: escapeEncodedWords(subject),
+          text,
+        });
         return "sent";
       } catch (error) {
         const { code, responseCode = 0 } = smtpErrorSchema.parse(error);
@@ -47,4 +54,9 @@ export function createSmtpMailer(options: SmtpOptions, logger: Logger): Mailer {
       }
     },
   };
+}
+
+/** A receiver would decode an RFC 2047 word in a user's name, line breaks included. */
+function escapeEncodedWords(headerText: string): string {
+  return headerText.replaceAll("=?", "= ?");
 }

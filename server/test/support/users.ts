@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import supertest from "supertest";
-import type { ProfileInput } from "../../src/features/account/schemas.ts";
+import type { Account, ProfileInput } from "../../src/features/account/schemas.ts";
 import type { TestServer } from "./testServer.ts";
 
 /** 16 years before TEST_START_TIME. */
@@ -31,4 +31,13 @@ export async function createTestUser(server: TestServer, overrides: Partial<Prof
   const { body } = await user.api.put("/account/profile").send(profile).expect(200);
   const isMinor: boolean = body.isMinor;
   return { ...user, profile, isMinor };
+}
+
+export function updateProfile(user: TestUser, changes: Partial<ProfileInput>) {
+  return user.api.put("/account/profile").send({ ...user.profile, ...changes });
+}
+
+export async function fetchAccount({ api }: Pick<TestUser, "api">): Promise<Account> {
+  const { body } = await api.get("/account").expect(200);
+  return body;
 }

@@ -1,0 +1,4 @@
+import { runServerProcess } from "../dev/runServerProcess.ts";
+import { FakeReportGenerator } from "./support/FakeReportGenerator.ts";
+
+await runServerProcess(async () => new FakeReportGenerator());
