@@ -9,15 +9,17 @@ import { useIsOnline } from "@/hooks/network/useIsOnline";
 
 import { HeroCard } from "./HeroCard";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export function AllowanceCard({ allowance }: { allowance: Allowance }): ReactElement {
   const { t } = useTranslation("home");
   const isOnline = useIsOnline();
   const isUsed = allowance.remainingCount === 0;
-  const resetMessage = t("allowance.reset", { date: formatDayAndMonth(allowance.resetDate) });
+  const date = formatDayAndMonth(allowance.resetDate).replace(" ", NO_BREAK_SPACE);
   return (
     <HeroCard
       title={t("allowance.remaining", { count: allowance.remainingCount })}
-      description={isUsed ? resetMessage : t("allowance.duration")}
+      description={isUsed ? t("allowance.reset", { date }) : t("allowance.duration")}
     >
       <StartReportButton variant="onHero" />
       {!isOnline && (

@@ -22,7 +22,7 @@ export function SummaryTiles({
 }: SummaryTilesProps): ReactElement {
   const { t } = useTranslation("home", { keyPrefix: "tiles" });
   const router = useRouter();
-  const tileClassName = useIsLargeText() ? "min-w-full" : undefined;
+  const isLargeText = useIsLargeText();
   const reportsTile = scoreChange
     ? {
         ...SCORE_CHANGE_STYLES[scoreChange.direction],
@@ -32,10 +32,10 @@ export function SummaryTiles({
     : { icon: "report" as const, label: t("reports"), value: String(reportCount) };
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className={isLargeText ? "gap-3" : "flex-row gap-3"}>
       <TintedTile
         {...reportsTile}
-        className={tileClassName}
+        className={isLargeText ? "flex-none" : "flex-[5]"}
         onPress={() => router.navigate("/reports")}
       />
       <TintedTile
@@ -43,7 +43,7 @@ export function SummaryTiles({
         tone="info"
         label={t("requests")}
         value={String(sentRequestCount ?? t("unknown"))}
-        className={tileClassName}
+        className={isLargeText ? "flex-none" : "flex-[4]"}
         onPress={() => router.navigate("/bookings")}
       />
     </View>

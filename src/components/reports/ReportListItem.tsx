@@ -6,17 +6,19 @@ import type { ReadyReport } from "@/api/generated";
 import { Card, RailedRow, Text } from "@/components/ui";
 import { formatLongDate } from "@/helpers/dates/formatDate";
 import { getReportSummary, TIMEFRAME_TONES } from "@/helpers/reports/reportSummary";
+import { useIsLargeText } from "@/hooks/ui/useIsLargeText";
 
 import { ReportPills } from "./ReportPills";
 import { ScoreDial } from "./ScoreDial";
 
 export function ReportListItem({ report }: { report: ReadyReport }): ReactElement {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={() => router.navigate(`/reports/${report.id}`)}>
       <RailedRow tone={TIMEFRAME_TONES[report.visitTimeframe]}>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View className={isLargeText ? "gap-3" : "flex-row items-center justify-between gap-2"}>
+          <View className="shrink">
             <Text variant="label">{formatLongDate(report.readyAt)}</Text>
             <Text variant="secondary" color="muted">
               {getReportSummary(report).headline}

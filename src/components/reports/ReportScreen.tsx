@@ -6,6 +6,7 @@ import type { ReadyReport } from "@/api/generated";
 import { Screen, ScreenHeader } from "@/components/app";
 import { Notice } from "@/components/ui";
 import { formatLongDate } from "@/helpers/dates/formatDate";
+import { getReportSource } from "@/helpers/reports/reportSummary";
 import { getScoreChange } from "@/helpers/reports/scoreChange";
 import { useReport } from "@/hooks/reports/useReport";
 import { useReports } from "@/hooks/reports/useReports";
@@ -35,6 +36,9 @@ function ReportContent({ report }: { report: ReadyReport }): ReactElement {
           message={t("olderReport.message")}
           onPress={() => router.replace(`/reports/${latestReport.id}`)}
         />
+      )}
+      {getReportSource(report) === "unreadablePhotos" && (
+        <Notice tone="watch" icon="eyeOff" message={t("unreadablePhotos")} />
       )}
       <ScoreCard report={report} scoreChange={getScoreChange(report, reports)} />
       <Notice title={t("disclaimer.title")} message={t(`disclaimer.${report.mode}`)} />

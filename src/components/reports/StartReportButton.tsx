@@ -18,6 +18,7 @@ export function StartReportButton(
   const { data: account } = useAccount();
   const { blockReason, startReport } = useStartReport();
   const [shownReason, setShownReason] = useState<StartBlockReason | null>(null);
+  const modeIcon = account?.isMinor ? "checklist" : "camera";
 
   function closeSheet(): void {
     setShownReason(null);
@@ -32,7 +33,7 @@ export function StartReportButton(
     <>
       <Button
         label={t("start.action")}
-        icon={account?.isMinor ? "checklist" : "camera"}
+        icon={blockReason === "allowance" ? "lock" : modeIcon}
         isDisabled={blockReason === "offline"}
         onPress={blockReason === null ? startReport : () => setShownReason(blockReason)}
         {...buttonProps}

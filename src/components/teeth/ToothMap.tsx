@@ -64,7 +64,7 @@ export function ToothMap({ toothMap, selectedTooth, onSelect }: ToothMapProps): 
     <Pressable
       role="img"
       aria-label={t("map.label", { summary })}
-      className="w-full max-w-[400px] self-center"
+      className="w-full max-w-[304px] self-center"
       // "box-only" makes locationX and locationY relative to this view, not to an SVG child.
       style={{ aspectRatio: MAP_WIDTH / MAP_HEIGHT, pointerEvents: "box-only" }}
       onLayout={({ nativeEvent }) => {

@@ -8,6 +8,7 @@ import { getToothName } from "@/helpers/teeth/toothLabels";
 import { getAdjacentTooth, getUkNotation } from "@/helpers/teeth/toothNumbering";
 import { getToothStatus, type ToothStatus } from "@/helpers/teeth/toothStatus";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useIsLargeText } from "@/hooks/ui/useIsLargeText";
 import type { Tone } from "@/tokens/tones";
 
 import { ToothLocator } from "./ToothLocator";
@@ -28,6 +29,7 @@ interface ToothSheetProps {
 
 export function ToothSheet({ tooth, onSelect, onClose }: ToothSheetProps): ReactElement {
   const { t } = useTranslation("reports");
+  const isLargeText = useIsLargeText();
   const { fdi, note } = tooth;
   const name = getToothName(fdi);
   const status = getToothStatus(tooth);
@@ -48,7 +50,7 @@ export function ToothSheet({ tooth, onSelect, onClose }: ToothSheetProps): React
             {t("tooth.ukNotation", { notation: getUkNotation(fdi) })}
           </Text>
         </View>
-        <ToothLocator tooth={tooth} />
+        {!isLargeText && <ToothLocator tooth={tooth} />}
       </View>
       <Divider isDashed />
       <Pill label={statusLabel} {...STATUS_PILLS[status]} />

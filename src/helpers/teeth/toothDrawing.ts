@@ -22,6 +22,10 @@ export interface PathAttributes {
   transform?: string;
 }
 
+interface CrownOptions extends Partial<Pick<PathAttributes, "fill" | "stroke" | "strokeWidth">> {
+  isDashed?: boolean;
+}
+
 interface ToothStyle {
   fill?: ColorToken;
   stroke: ColorToken;
@@ -33,6 +37,8 @@ const EXCLAMATION_PATH = "M0-5.5V1M0 5.2V5.4";
 const EYE_PATH = "M-7 0Q0-8.5 7 0Q0 8.5-7 0zM-.6 0a.6 .6 0 1 0 1.2 0a.6 .6 0 1 0-1.2 0";
 const LIGHTNING_PATH = "M1.5-5.5L-3 .4L3-.4L-1.5 5.5";
 const DASH_PATTERN = "2 3.6";
+/** Keeps the dashes of adjacent crowns from crossing. */
+const DASHED_CROWN_SCALE = 0.92;
 
 const TOOTH_STYLES: Record<ToothStatus, ToothStyle> = {
   concern: { fill: "concernGraphic", stroke: "concern", symbolPath: EXCLAMATION_PATH },
@@ -48,11 +54,11 @@ export function drawGum(arch: Arch, color: string): PathAttributes {
 
 export function drawCrown(
   fdi: number,
-  { fill = "none", stroke = "none", strokeWidth = 1.5, isDashed = false },
+  { fill = "none", stroke = "none", strokeWidth = 1.5, isDashed = false }: CrownOptions,
 ): PathAttributes {
   return {
     d: CROWNS[getPosition(fdi)].outlinePath,
-    transform: getCrownTransform(fdi),
+    transform: `${getCrownTransform(fdi)} scale(${isDashed ? DASHED_CROWN_SCALE : 1})`,
     fill,
     stroke,
     strokeWidth,

@@ -56,14 +56,15 @@ export const reports = {
       "This comes from answers, not an examination. It can't see between teeth, under fillings or inside a tooth as an X-ray can, and it never replaces a dentist.",
   },
   answersOnly: "Answers only",
+  unreadablePhotos:
+    "We couldn't see any teeth clearly in your photos, so your score comes from your answers alone.",
   map: {
     title: "Your tooth map",
     description: {
       photos: "Tap a tooth to read its note.",
       answersOnly:
-        "This report uses no photos, so we haven't looked at any teeth. The map only marks places where you said it hurts.",
-      unreadablePhotos:
-        "We couldn't see any teeth clearly in your photos, so your score comes from your answers alone.",
+        "We haven't seen your teeth, so the map only marks any places where you said it hurts.",
+      unreadablePhotos: "Dashed outlines are teeth that we couldn't see.",
     },
     label: "Tooth map: {{summary}}. A list of all the teeth follows.",
     directions: { upper: "Upper", lower: "Lower", right: "Your right", left: "Your left" },
@@ -126,7 +127,7 @@ export const reports = {
     title: "Your score over time",
     label: "Chart of your scores: {{scores}}",
     score: "{{score}} on {{date}}",
-    gapNote: "Scores with and without photos can't be compared, so the line has a gap.",
+    gapNote: "Scores made in different ways can't be compared, so the line has a gap.",
   },
   pdf: {
     title: "Toothnote report {{date}}",

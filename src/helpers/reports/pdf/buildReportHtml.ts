@@ -9,6 +9,7 @@ import { renderLegend, renderToothMap } from "./toothMapMarkup";
 
 const t = i18n.getFixedT(null, "reports");
 
+const MIN_FONT_SIZE_PX = 9;
 const MAX_FONT_SIZE_PX = 12;
 /** The number of characters that fit one A4 page at MAX_FONT_SIZE_PX, in a wide system font. */
 const PAGE_CHARACTER_COUNT = 1900;
@@ -17,7 +18,7 @@ const SHRINK_EXPONENT = 0.42;
 
 function getFontSizePx(body: Markup): number {
   const scale = (PAGE_CHARACTER_COUNT / countVisibleCharacters(body)) ** SHRINK_EXPONENT;
-  return MAX_FONT_SIZE_PX * Math.min(1, scale);
+  return Math.max(MIN_FONT_SIZE_PX, MAX_FONT_SIZE_PX * Math.min(1, scale));
 }
 
 function renderHeader(report: ReadyReport, account: Account | undefined): Markup {
