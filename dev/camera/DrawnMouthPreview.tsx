@@ -1,30 +1,35 @@
-import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { ImageManipulator } from "expo-image-manipulator";
 import { type ReactElement, useImperativeHandle } from "react";
 import { StyleSheet } from "react-native";
 
+import type { PhotoSlot } from "@/api/generated";
 import { listUnconfirmedSlots } from "@/helpers/capture/draftPhotos";
 import { useActiveDraft } from "@/hooks/questionnaire/useActiveDraft";
-import type { CameraPreviewProps } from "@/services/camera";
+import type { CameraPreviewProps, Picture } from "@/services/camera";
 
-import { isBrowserPreview, standInUrl } from "../devConfig";
+const MOUTH_ASSETS: Record<PhotoSlot, number> = {
+  front: require("../../server/dev/mouths/front.jpg"),
+  upper: require("../../server/dev/mouths/upper.jpg"),
+  lower: require("../../server/dev/mouths/lower.jpg"),
+};
 
-async function downloadTemporaryFile(url: string): Promise<string> {
-  if (isBrowserPreview) return URL.createObjectURL(await (await fetch(url)).blob());
-  return (await File.downloadFileAsync(url, Paths.cache, { idempotent: true })).uri;
+/** Writes a copy, because the app deletes each picture once it is cropped. */
+async function createPicture(slot: PhotoSlot): Promise<Picture> {
+  const image = await ImageManipulator.manipulate(
+    await Image.loadAsync(MOUTH_ASSETS[slot]),
+  ).renderAsync();
+  return { uri: (await image.saveAsync()).uri, magnification: 1 };
 }
 
 /** Stands in for the camera: it shows and returns a drawn mouth for the current slot. */
 export function DrawnMouthPreview({ ref, onReady, onError }: CameraPreviewProps): ReactElement {
   const [slot = "front"] = listUnconfirmedSlots(useActiveDraft().photos);
-  const mouthUrl = `${standInUrl}/mouths/${slot}.jpg`;
-  useImperativeHandle(ref, () => ({
-    takePicture: async () => ({ uri: await downloadTemporaryFile(mouthUrl), magnification: 1 }),
-  }));
+  useImperativeHandle(ref, () => ({ takePicture: () => createPicture(slot) }));
   return (
     <Image
       accessibilityLabel="Drawn mouth"
-      source={{ uri: mouthUrl }}
+      source={MOUTH_ASSETS[slot]}
       style={StyleSheet.absoluteFill}
       onLoad={onReady}
       onError={onError}

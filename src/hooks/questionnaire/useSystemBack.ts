@@ -9,6 +9,7 @@ export function useSystemBack(onBack: (() => void) | undefined): void {
   const navigation = useNavigation();
   usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
     if (SYSTEM_BACK_ACTION_TYPES.includes(action.type)) onBack?.();
-    else navigation.dispatch(action);
+    // Any other action removes the whole flow, which is a route of the parent navigator.
+    else navigation.getParent()?.dispatch(action);
   });
 }

@@ -22,7 +22,7 @@ export const processing = {
     reviewAnswers: "Check my answers",
     openProfile: "Open my profile",
     openReports: "See my reports",
-    discard: "Discard this draft",
+    discard: "Discard this report",
   },
   failures: {
     offline: {
@@ -54,7 +54,7 @@ export const processing = {
       message: "We've kept your answers. Take another look, then we'll make your report.",
     },
     consent: {
-      title: "We need your agreement",
+      title: "We need your permission",
       message:
         "In your profile, tick the box that lets us use your answers and photos. Then try again.",
     },
