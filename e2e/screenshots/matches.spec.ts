@@ -45,7 +45,10 @@ test("confirmation and matches", async ({ page }) => {
   await page.getByRole("button", { name: "Show matches" }).click();
   await expect(page.getByText("Near Leeds")).toBeVisible();
   await captureScreen(page, "matches");
+});
 
+test("change of priority", async ({ page }) => {
+  await openMatches(page, "Leeds");
   await page.getByRole("button", { name: "Change place or priority" }).click();
   await page.getByRole("radio", { name: "Treatment offered" }).click();
   await captureScreen(page, "location-treatment-picker");

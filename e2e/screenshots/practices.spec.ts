@@ -41,7 +41,7 @@ test("clinic search without a report", async ({ page, signIn }) => {
   await captureScreen(page, "clinics-no-report");
 });
 
-for (const state of ["complete", "split-hours", "no-hours", "no-email", "register-only"]) {
+for (const state of ["complete", "split-hours", "no-hours", "register-only"]) {
   test(`clinic page: ${state}`, async ({ page, signIn }) => {
     await signIn();
     await openSeededPractice(page, state);
@@ -63,8 +63,11 @@ test("clinic page map", async ({ page, signIn, expectedConsoleErrors }) => {
   await captureScreen(page, "practice-map-failed");
 });
 
-test("clinic page after a request", async ({ page, signIn }) => {
+test("clinic page without the request button", async ({ page, signIn }) => {
   const { client } = await signIn();
+  await openSeededPractice(page, "no-email");
+  await captureScreen(page, "practice-no-email");
+
   await createBooking({
     client,
     body: { practiceId: "dev-leeds-complete", note: "", includeSummary: false, hasConsent: true },

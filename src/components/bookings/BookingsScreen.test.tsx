@@ -1,6 +1,7 @@
 import { apiMock, buildProblem, replyNever } from "@test/apiMock";
 import { buildBookingRequest } from "@test/factories";
 import { setOnline } from "@test/network";
+import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
 import { act, screen, userEvent } from "@testing-library/react-native";
 
@@ -28,7 +29,7 @@ it("points to the Clinics tab when there are no requests", async () => {
   await renderBookings([]);
   expect(await screen.findByText("No requests sent yet")).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole("button", { name: "Find a clinic" }));
+  await pressButton("Find a clinic");
 
   expect(screen).toHavePathname("/clinics");
 });
@@ -110,7 +111,7 @@ it("loads on Retry after an error", async () => {
   apiMock.onGet("/bookings").networkErrorOnce();
   await renderBookings([SENT_BOOKING]);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("Park Dental")).toBeOnTheScreen();
 });

@@ -1,33 +1,28 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
-import type { BookingPreviewInput, ReadyReport } from "@/api/generated";
 import { Button, Row, RowGroup, Sheet, Switch } from "@/components/ui";
 import { formatDayAndMonth } from "@/helpers/dates/formatDate";
+import type { RequestFormState } from "@/hooks/bookings/useRequestForm";
 
 import { EmailPreview } from "./EmailPreview";
 
 interface EmailContentOptionsProps {
   practiceName: string;
-  report: ReadyReport | undefined;
-  draft: BookingPreviewInput;
-  onIncludeSummaryChange: (includeSummary: boolean) => void;
+  form: RequestFormState;
 }
 
 /** The report summary switch, when there is a report, and the preview of the email. */
 export function EmailContentOptions({
   practiceName,
-  report,
-  draft,
-  onIncludeSummaryChange,
+  form,
 }: EmailContentOptionsProps): ReactElement {
   const { t } = useTranslation(["bookings", "common"]);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const { report, draft, setIncludeSummary, validateNote } = form;
 
-  function openPreview(): void {
-    Keyboard.dismiss();
-    setIsPreviewOpen(true);
+  async function openPreview(): Promise<void> {
+    if (await validateNote()) setIsPreviewOpen(true);
   }
 
   return (
@@ -38,10 +33,10 @@ export function EmailContentOptions({
             label={t("form.summaryLabel")}
             description={t("form.summaryDescription", { date: formatDayAndMonth(report.readyAt) })}
             isOn={draft.includeSummary}
-            onChange={onIncludeSummaryChange}
+            onChange={setIncludeSummary}
           />
         )}
-        <Row color="brand" title={t("preview.open")} onPress={openPreview} />
+        <Row color="brand" title={t("preview.open")} onPress={() => void openPreview()} />
       </RowGroup>
       <Sheet
         isOpen={isPreviewOpen}

@@ -1,7 +1,7 @@
 import { type ReactElement, type RefObject, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, type ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
 import { Chip, SectionHeading, TextField } from "@/components/ui";
 import { NOTE_MAX_LENGTH } from "@/helpers/bookings/requestFormSchema";
@@ -40,7 +40,13 @@ export function NoteField({ control, scrollRef }: NoteFieldProps): ReactElement 
   return (
     <>
       <SectionHeading title={t("noteLabel")} className="mt-2" />
-      <View className="flex-row flex-wrap gap-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4 grow-0"
+        contentContainerClassName="gap-2 px-4"
+      >
         {PHRASE_KEYS.map((key) => {
           const sentence = t(`phrases.${key}.sentence`);
           return (
@@ -52,7 +58,7 @@ export function NoteField({ control, scrollRef }: NoteFieldProps): ReactElement 
             />
           );
         })}
-      </View>
+      </ScrollView>
       <View
         onLayout={({ nativeEvent }) => (inputOffsetRef.current = nativeEvent.layout.y)}
         className="-mt-2 pt-2"

@@ -25,8 +25,8 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
   const { t } = useTranslation("bookings", { keyPrefix: "form" });
   const email = useAccount().data?.email;
   const blocker = useRequestBlocker(practice);
-  const { control, report, draft, isSending, isQueued, error, setIncludeSummary, submitRequest } =
-    useRequestForm(practice.id, reportId);
+  const form = useRequestForm(practice.id, reportId);
+  const { control, draft, isSending, isQueued, error, submitRequest } = form;
   const { errors, submitCount } = useFormState({ control });
   const scrollRef = useRef<ScrollView>(null);
   // The request that was just queued is itself a blocker.
@@ -66,12 +66,7 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
         />
       </RowGroup>
       <NoteField control={control} scrollRef={scrollRef} />
-      <EmailContentOptions
-        practiceName={practice.name}
-        report={report}
-        draft={draft}
-        onIncludeSummaryChange={setIncludeSummary}
-      />
+      <EmailContentOptions practiceName={practice.name} form={form} />
       <Controller
         control={control}
         name="hasConsent"

@@ -1,9 +1,11 @@
 import { apiMock, buildProblem, getRequestBodies, replyNever } from "@test/apiMock";
 import { buildBookingRequest, buildPractice, buildReport } from "@test/factories";
 import { setOnline } from "@test/network";
+import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/render";
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { DeviceEventEmitter, ScrollView } from "react-native";
 
 const REQUEST_PATH = "/practices/1-101/request";
 const REPORTS = [buildReport({ id: "latest" }), buildReport({ id: "older" })];
@@ -77,7 +79,7 @@ describe("fields", () => {
     fireEvent.changeText(getNoteField(), "Fridays");
     attachSummary();
 
-    await userEvent.press(screen.getByRole("button", { name: "See what the practice will get" }));
+    await pressButton("See what the practice will get");
 
     expect(await screen.findByText("Dear Park Dental,")).toBeOnTheScreen();
     expect(getRequestBodies("post", "/bookings/preview")).toEqual([
@@ -85,11 +87,31 @@ describe("fields", () => {
     ]);
   });
 
+  it("opens no preview of an invalid note", async () => {
+    await renderForm();
+    fireEvent.changeText(getNoteField(), "a".repeat(301));
+
+    await pressButton("See what the practice will get");
+
+    expect(screen.queryByText("What the practice will get")).not.toBeOnTheScreen();
+  });
+
+  it("scrolls the note above the keyboard", async () => {
+    await renderForm();
+    fireEvent(getNoteField(), "layout", { nativeEvent: { layout: { y: 220 } } });
+
+    await act(async () =>
+      DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 315, height: 253 } }),
+    );
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 220 });
+  });
+
   it("asks before Back discards a typed note", async () => {
     await renderForm();
     fireEvent.changeText(getNoteField(), "Fridays");
 
-    await userEvent.press(screen.getByRole("button", { name: "Back" }));
+    await pressButton("Back");
 
     expect(screen.getByText(/will be lost/)).toBeOnTheScreen();
     expect(screen).toHavePathname(REQUEST_PATH);

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { apiMock, buildProblem, getRequestBodies } from "@test/apiMock";
 import { buildReport } from "@test/factories";
 import { setOnline } from "@test/network";
+import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
@@ -32,11 +33,11 @@ function typePlace(text: string) {
 
 async function chooseLeeds() {
   typePlace("Leed");
-  await userEvent.press(await screen.findByRole("button", { name: /West Yorkshire/ }));
+  await pressButton(/West Yorkshire/);
 }
 
 function pressShowMatches() {
-  return userEvent.press(screen.getByRole("button", { name: "Show matches" }));
+  return pressButton("Show matches");
 }
 
 describe("place search", () => {
@@ -73,7 +74,7 @@ describe("place search", () => {
     await renderLocation();
     typePlace("Le");
 
-    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await screen.findByText("West Yorkshire")).toBeOnTheScreen();
   });
@@ -113,7 +114,7 @@ describe("confirmation", () => {
     await renderLocation("treatment");
     await chooseLeeds();
 
-    await userEvent.press(screen.getByRole("button", { name: "Choose a treatment" }));
+    await pressButton("Choose a treatment");
     await userEvent.press(screen.getByRole("radio", { name: "Implants" }));
     await pressShowMatches();
 

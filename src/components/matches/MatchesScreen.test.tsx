@@ -2,6 +2,7 @@ import { apiMock, buildProblem, replyNever } from "@test/apiMock";
 import { buildPractice } from "@test/factories";
 import { setOnline } from "@test/network";
 import { buildMatchList, REGISTER_ONLY_FIELDS } from "@test/practiceFactories";
+import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
@@ -51,13 +52,13 @@ describe("a match", () => {
 
     await act(() => jest.advanceTimersByTimeAsync(120_000));
 
-    expect(screen.getByText("Opens Tue 08:30")).toBeOnTheScreen();
+    expect(screen.getByText("Closed until Tuesday")).toBeOnTheScreen();
   });
 
   it("shows an approximate location's distance as approximate", async () => {
     await renderMatches(buildMatchList([buildPractice({ isLocationApproximate: true })]));
 
-    expect(await findMatchCard()).toHaveTextContent(/about 1 km/);
+    expect(await findMatchCard()).toHaveTextContent(/0–1 km/);
   });
 
   it("shows that it offers the chosen treatment", async () => {
@@ -118,7 +119,7 @@ describe("the list", () => {
     await renderMatches(buildMatchList([], { radiusKm: 50 }));
     expect(await screen.findByText("No practices within 50 km")).toBeOnTheScreen();
 
-    await userEvent.press(screen.getByRole("button", { name: "Choose another place" }));
+    await pressButton("Choose another place");
 
     expect(screen).toHavePathname("/reports/r1/location");
   });
@@ -126,7 +127,7 @@ describe("the list", () => {
   it("returns to the location step to change the place or priority", async () => {
     await renderMatches(buildMatchList(practices));
 
-    await userEvent.press(screen.getByRole("button", { name: "Change place or priority" }));
+    await pressButton("Change place or priority");
 
     expect(screen).toHavePathname("/reports/r1/location");
   });
@@ -153,7 +154,7 @@ describe("without matches", () => {
     apiMock.onGet(MATCHES_URL).networkErrorOnce();
     await renderMatches(buildMatchList([buildPractice()]));
 
-    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await findMatchCard()).toBeOnTheScreen();
   });

@@ -1,8 +1,9 @@
 import { apiMock, replyNever } from "@test/apiMock";
 import { buildPractice, buildReport } from "@test/factories";
 import { setOnline } from "@test/network";
+import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { ClinicsScreen } from "./ClinicsScreen";
 
@@ -25,7 +26,7 @@ function listSearchUrls() {
 it("points to the latest report's matches while idle", async () => {
   await renderClinics();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Find a clinic" }));
+  await pressButton("Find a clinic");
 
   expect(screen).toHavePathname("/reports/latest/location");
 });
@@ -33,7 +34,7 @@ it("points to the latest report's matches while idle", async () => {
 it("points to Home while idle without a report", async () => {
   await renderClinics([]);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Go to Home" }));
+  await pressButton("Go to Home");
 
   expect(screen).toHavePathname("/");
 });
@@ -70,7 +71,7 @@ it("lists a result with its town and postcode, and opens it", async () => {
   await renderClinics();
   await typeName("park");
 
-  await userEvent.press(screen.getByRole("button", { name: /Leeds, LS1 4AP/ }));
+  await pressButton(/Leeds, LS1 4AP/);
 
   expect(screen).toHavePathnameWithParams("/practices/1-101");
 });
@@ -117,7 +118,7 @@ it("repeats a failed search on Retry", async () => {
   await renderClinics();
   await typeName("park");
 
-  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("Park Dental")).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ function DayRow({ dayName, isToday, intervals }: DayHours): ReactElement {
       </Text>
       <Text
         color={isToday ? "brand" : hoursColor}
-        className={weightClassName}
+        className={`grow text-right ${weightClassName}`}
         style={{ fontVariant: ["tabular-nums"] }}
       >
         {isClosed

@@ -22,7 +22,12 @@ export function PracticeHeader({ title, topInset, isOpaque }: PracticeHeaderProp
       className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-3 border-b px-3 ${isOpaque ? "border-divider bg-page" : "border-transparent bg-transparent"}`}
       style={{ paddingTop: topInset, height: topInset + HEADER_HEIGHT }}
     >
-      <IconButton icon="back" variant="raised" label={t("actions.back")} onPress={goBack} />
+      <IconButton
+        icon="back"
+        variant={isOpaque ? "ghost" : "raised"}
+        label={t("actions.back")}
+        onPress={goBack}
+      />
       {isOpaque && (
         <Text
           aria-hidden

@@ -1,6 +1,7 @@
 import { buildPractice } from "@test/factories";
+import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
 
@@ -19,7 +20,7 @@ beforeEach(() => {
 
 async function pressLink(name: string, overrides: Partial<Practice> = {}) {
   await renderScreen(<PracticeLinks practice={buildPractice(overrides)} />);
-  await userEvent.press(screen.getByRole("button", { name }));
+  await pressButton(name);
 }
 
 it("opens the platform's maps app with the encoded address", async () => {

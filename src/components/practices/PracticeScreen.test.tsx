@@ -2,8 +2,9 @@ import { apiMock, buildProblem, replyNever } from "@test/apiMock";
 import { buildAccount, buildBookingRequest, buildPractice } from "@test/factories";
 import { setAppState, setOnline } from "@test/network";
 import { buildMatchList, REGISTER_ONLY_FIELDS } from "@test/practiceFactories";
+import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Practice } from "@/api/generated";
 
@@ -99,7 +100,7 @@ describe("map", () => {
   it("shows only the area of an approximate location", async () => {
     const { services } = await renderPractice({ isLocationApproximate: true });
 
-    expect(screen.getByText(/not the exact building/)).toBeOnTheScreen();
+    expect(screen.getByText(/only the local area/)).toBeOnTheScreen();
     expect(services.staticMap.getImageSource).toHaveBeenLastCalledWith(
       expect.objectContaining({ lat: 53.797, lng: -1.547, isApproximate: true }),
     );
@@ -110,7 +111,7 @@ describe("primary action", () => {
   it("opens the request form with the report's id", async () => {
     await renderPractice({}, { url: `${PRACTICE_URL}?reportId=r1` });
 
-    await userEvent.press(screen.getByRole("button", { name: "Request appointment" }));
+    await pressButton("Request appointment");
 
     expect(screen).toHavePathnameWithParams(`${PRACTICE_URL}/request?reportId=r1`);
   });
@@ -133,7 +134,7 @@ describe("primary action", () => {
     await renderPractice();
     expect(await screen.findByText(/another request from 2 Jan 2099 at 09:41/)).toBeOnTheScreen();
 
-    await userEvent.press(screen.getByRole("button", { name: "See your request" }));
+    await pressButton("See your request");
 
     expect(screen).toHavePathname("/bookings");
   });
@@ -152,7 +153,7 @@ describe("without the practice", () => {
     apiMock.onGet(PRACTICE_URL).networkErrorOnce().onGet(PRACTICE_URL).reply(200, buildPractice());
     await renderScreen(<PracticeScreen />, ROUTE_OPTIONS);
 
-    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await screen.findByText(ADDRESS)).toBeOnTheScreen();
   });
@@ -161,7 +162,7 @@ describe("without the practice", () => {
     apiMock.onGet(PRACTICE_URL).reply(404, buildProblem("not_found"));
     await renderScreen(<PracticeScreen />, ROUTE_OPTIONS);
 
-    await userEvent.press(await screen.findByRole("button", { name: "Search clinics" }));
+    await pressButton("Search clinics");
 
     expect(screen).toHavePathname("/clinics");
   });

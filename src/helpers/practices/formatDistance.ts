@@ -1,9 +1,12 @@
 import { i18n } from "@/i18n/i18n";
 
+/** Both ends of a distance are centroids, so "0.0 km" would overstate its precision. */
+const MIN_DISTANCE_KM = 0.1;
+
 /** "0.3 km", or "about 2 km" when the practice is located only by its postcode district. */
 export function formatDistance(distanceKm: number, isApproximate: boolean): string {
-  // Both ends are centroids, so a distance of zero would overstate the precision.
-  return isApproximate
-    ? i18n.t("practices:distance.approximate", { km: Math.max(1, Math.round(distanceKm)) })
-    : i18n.t("practices:distance.exact", { km: Math.max(0.1, distanceKm).toFixed(1) });
+  const t = i18n.getFixedT(null, "practices", "distance");
+  if (!isApproximate) return t("exact", { km: Math.max(MIN_DISTANCE_KM, distanceKm).toFixed(1) });
+  const km = Math.round(distanceKm);
+  return km === 0 ? t("approximateZero") : t("approximate", { km });
 }

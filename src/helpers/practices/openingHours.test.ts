@@ -11,13 +11,13 @@ const HOURS = [
 
 describe("getOpeningStatus", () => {
   it.each([
-    [`${MONDAY}T08:29`, false, "Opens at 08:30"],
+    [`${MONDAY}T08:29`, false, "Closed until 08:30"],
     [`${MONDAY}T08:30`, true, "Open until 13:00"],
-    [`${MONDAY}T13:00`, false, "Opens at 14:00"],
+    [`${MONDAY}T13:00`, false, "Closed until 14:00"],
     [`${MONDAY}T17:29`, true, "Open until 17:30"],
-    [`${MONDAY}T17:30`, false, "Opens Wed 09:00"],
+    [`${MONDAY}T17:30`, false, "Closed until Wednesday"],
     ["2027-01-06T23:59", true, "Open until 24:00"],
-    ["2027-01-09T10:00", false, "Opens Mon 08:30"],
+    ["2027-01-09T10:00", false, "Closed until Monday"],
   ])("at %s returns isOpen %s and %p", (now, isOpen, label) => {
     expect(getOpeningStatus(HOURS, dayjs(now))).toEqual({ isOpen, label });
   });
@@ -25,7 +25,7 @@ describe("getOpeningStatus", () => {
   it("names the same weekday after the week's only interval has closed", () => {
     const status = getOpeningStatus(HOURS.slice(0, 1), dayjs(`${MONDAY}T18:00`));
 
-    expect(status?.label).toBe("Opens Mon 14:00");
+    expect(status?.label).toBe("Closed until Monday");
   });
 
   it("returns null when no hours are listed", () => {

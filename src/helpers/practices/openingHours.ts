@@ -39,15 +39,13 @@ export function getOpeningStatus(hours: OpeningInterval[], now: Dayjs): OpeningS
   if (interval) {
     return interval.open <= time
       ? { isOpen: true, label: t("openUntil", { time: interval.close }) }
-      : { isOpen: false, label: t("opensToday", { time: interval.open }) };
+      : { isOpen: false, label: t("closedUntilTime", { time: interval.open }) };
   }
 
   for (let dayOffset = 1; dayOffset <= DAYS_FROM_MONDAY.length; dayOffset++) {
     const date = now.add(dayOffset, "day");
-    const [nextInterval] = listIntervals(hours, date.day());
-    if (nextInterval) {
-      const label = t("opensAnotherDay", { day: date.format("ddd"), time: nextInterval.open });
-      return { isOpen: false, label };
+    if (hours.some(({ day }) => day === date.day())) {
+      return { isOpen: false, label: t("closedUntilDay", { day: date.format("dddd") }) };
     }
   }
   return null;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { BookingRequest } from "@/api/generated";
 import { queryKeys } from "@/api/queryKeys";
+import { useServices } from "@/services/services";
 import { showToast } from "@/stores/toastStore";
 
 interface BookingMutation<Input> {
@@ -19,6 +20,7 @@ export function useQueueBooking<Input = void>(
   sendRequest: (input: Input) => Promise<{ data: BookingRequest }>,
 ): BookingMutation<Input> {
   const { t } = useTranslation("bookings");
+  const { haptics } = useServices();
   const queryClient = useQueryClient();
   const mutationKey = ["queueBooking", practiceId];
   const { mutate, isPending, isSuccess, error } = useMutation({
@@ -29,6 +31,7 @@ export function useQueueBooking<Input = void>(
         queryKeys.bookings,
         (bookings) => bookings && [booking, ...bookings.filter(({ id }) => id !== booking.id)],
       );
+      haptics.playCue("success");
       showToast(t("queuedToast", { practiceName: booking.practiceName }));
     },
     // A refusal means that the cached practice or requests are stale.

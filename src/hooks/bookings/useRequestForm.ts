@@ -21,7 +21,7 @@ import { useQueueBooking } from "./useQueueBooking";
 
 export type RequestFormControl = Control<RequestFormInput, unknown, RequestFormOutput>;
 
-interface RequestFormState {
+export interface RequestFormState {
   control: RequestFormControl;
   /** The report whose summary can be attached: `sourceReportId`'s, or else the latest. */
   report: ReadyReport | undefined;
@@ -31,6 +31,8 @@ interface RequestFormState {
   isQueued: boolean;
   error: Error | null;
   setIncludeSummary: (includeSummary: boolean) => void;
+  /** Focuses the note when it is invalid. */
+  validateNote: () => Promise<boolean>;
   submitRequest: () => void;
 }
 
@@ -38,7 +40,7 @@ export function useRequestForm(practiceId: string, sourceReportId?: string): Req
   const router = useRouter();
   const { data: reports } = useReports();
   const report = reports?.find(({ id }) => id === sourceReportId) ?? reports?.[0];
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, trigger } = useForm({
     resolver: standardSchemaResolver(requestFormSchema),
     defaultValues: { note: "", includeSummary: false, hasConsent: false },
   });
@@ -62,10 +64,24 @@ export function useRequestForm(practiceId: string, sourceReportId?: string): Req
     if (isIncluded) setValue("hasConsent", false);
   }
 
+  function validateNote(): Promise<boolean> {
+    return trigger("note", { shouldFocus: true });
+  }
+
   function submitRequest(): void {
     Keyboard.dismiss();
     void handleSubmit(({ hasConsent }) => queueBooking({ ...draft, hasConsent }))();
   }
 
-  return { control, report, draft, isSending, isQueued, error, setIncludeSummary, submitRequest };
+  return {
+    control,
+    report,
+    draft,
+    isSending,
+    isQueued,
+    error,
+    setIncludeSummary,
+    validateNote,
+    submitRequest,
+  };
 }

@@ -42,7 +42,7 @@ export const bookings = {
   list: {
     title: "Bookings",
     reminderTitle: "A request is not yet an appointment.",
-    reminderMessage: "The practice will email you to agree a time.",
+    reminderMessage: "Look out for the practice's reply in your email.",
     status: { queued: "Sending", sent: "Sent", failed: "Not sent" },
     note: "“{{note}}”",
     summaryAttached: "Report summary attached",

@@ -6,7 +6,7 @@ export const matches = {
     searchAgainPlaceholder: "Search somewhere else",
     idleTitle: "Home, work or school",
     idleMessage: "Type any UK town or postcode. We never use your phone's location.",
-    tooShort: "Type {{count}} or more characters to see places.",
+    tooShort: "Type {{count}} or more characters.",
     offlineMessage: "You need a connection to search for a place.",
     suggestionCount_one: "1 place found",
     suggestionCount_other: "{{count}} places found",

@@ -3,7 +3,7 @@ export const practices = {
     title: "Clinics",
     label: "Practice name",
     placeholder: "Search by practice name",
-    tooShort: "Type {{count}} or more characters to search.",
+    tooShort: "Type {{count}} or more characters.",
     offlineTitle: "Search is paused",
     offlineMessage: "You need a connection to search for a practice.",
     resultCount_one: "1 practice",
@@ -23,6 +23,7 @@ export const practices = {
   distance: {
     exact: "{{km}} km",
     approximate: "about {{km}} km",
+    approximateZero: "0–1 km",
     straightLine: "{{distance}} in a straight line",
   },
   rating: {
@@ -55,8 +56,8 @@ export const practices = {
     interval: "{{open}} – {{close}}",
     closed: "Closed",
     openUntil: "Open until {{time}}",
-    opensToday: "Opens at {{time}}",
-    opensAnotherDay: "Opens {{day}} {{time}}",
+    closedUntilTime: "Closed until {{time}}",
+    closedUntilDay: "Closed until {{day}}",
   },
   treatments: { title: "Treatments", offered: "Offers {{treatment}}" },
   unlisted: {
@@ -77,7 +78,7 @@ export const practices = {
   page: {
     mapLabel: "Map showing {{name}}",
     areaMapLabel: "Map of the area around {{name}}",
-    approximateLocation: "The map shows the area, not the exact building",
+    approximateLocation: "The map shows only the local area",
     directions: "Directions",
     directionsFailed: "We couldn't open a maps app on this phone.",
     website: "Website",
