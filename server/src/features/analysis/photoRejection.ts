@@ -1,0 +1,71 @@
+import type { Size } from "./box.ts";
+import type { PhotoSlot, RejectionCode } from "./photoAnalysis.ts";
+import type { RgbImage } from "./rgbImage.ts";
+import type { Detection } from "./toothDetection.ts";
+import { scoreIncisorsAtTop } from "./toothNumbering.ts";
+
+const MIN_HIGHLIGHT_LUMA = 72;
+const MIN_SHARPNESS = 0.76;
+const DERIVATIVE_STEP_PX = 2;
+const MIN_SLOT_PROBABILITY = 0.3;
+const UPRIGHT_LOG_ODDS = 3;
+const MAX_NO_MOUTH_PROBABILITY = 0.5;
+const MIN_TOOTH_COUNT = 6;
+
+function convertToLuma({ pixels, width, height }: RgbImage): Uint8Array {
+  return new Uint8Array(width * height).map(
+    (_, index) =>
+      0.299 * pixels[3 * index]! + 0.587 * pixels[3 * index + 1]! + 0.114 * pixels[3 * index + 2]!,
+  );
+}
+
+/** The 95th percentile follows the teeth, so dark skin or a dark background does not lower it. */
+function computeHighlightLuma(luma: Uint8Array): number {
+  return luma.toSorted()[Math.floor(0.95 * luma.length)]!;
+}
+
+/**
+ * The ratio of second to first derivative magnitude between pixels `offset` indices apart. It is
+ * independent of exposure and contrast: about 1.3 in focus, and lower with blur.
+ */
+function computeSharpness(luma: Uint8Array, { width, height }: Size, offset: number): number {
+  let [gradientEnergy, curvatureEnergy] = [1, 1];
+  for (let y = DERIVATIVE_STEP_PX; y < height - DERIVATIVE_STEP_PX; y++) {
+    for (let x = DERIVATIVE_STEP_PX; x < width - DERIVATIVE_STEP_PX; x++) {
+      const index = y * width + x;
+      const backward = luma[index]! - luma[index - offset]!;
+      const forward = luma[index + offset]! - luma[index]!;
+      gradientEnergy += forward ** 2;
+      curvatureEnergy += (forward - backward) ** 2;
+    }
+  }
+  return Math.sqrt(curvatureEnergy / gradientEnergy);
+}
+
+/** Checks rows and columns separately, because camera shake blurs in one direction. */
+function isBlurred(luma: Uint8Array, size: Size): boolean {
+  const offsets = [DERIVATIVE_STEP_PX, DERIVATIVE_STEP_PX * size.width];
+  return offsets.some((offset) => computeSharpness(luma, size, offset) < MIN_SHARPNESS);
+}
+
+/** Weighs the two jaws by the arch's orientation too, because most photos are upright. */
+function computeSlotProbability(detection: Detection, slot: PhotoSlot): number {
+  const { front, upper, lower } = detection.viewProbabilities;
+  if (slot === "front") return front;
+  const orientationLogOdds =
+    UPRIGHT_LOG_ODDS * Math.tanh(scoreIncisorsAtTop(detection.candidates) / UPRIGHT_LOG_ODDS);
+  const weights = { upper: upper * Math.exp(orientationLogOdds), lower };
+  return ((upper + lower) * weights[slot]) / (weights.upper + weights.lower + Number.MIN_VALUE);
+}
+
+export function findRejectionCode(detection: Detection, slot: PhotoSlot): RejectionCode | null {
+  const { regionImage, viewProbabilities, candidates } = detection;
+  const luma = convertToLuma(regionImage);
+  if (computeHighlightLuma(luma) < MIN_HIGHLIGHT_LUMA) return "too_dark";
+  if (viewProbabilities.noMouth > MAX_NO_MOUTH_PROBABILITY) return "no_mouth";
+  // Blur hides teeth from the detector, so it is checked before the tooth count.
+  if (isBlurred(luma, regionImage)) return "blurred";
+  if (candidates.length < MIN_TOOTH_COUNT) return "no_mouth";
+  if (computeSlotProbability(detection, slot) < MIN_SLOT_PROBABILITY) return "wrong_slot";
+  return null;
+}
