@@ -95,6 +95,7 @@ export function buildPractice(overrides: Partial<Practice> = {}): Practice {
     googleRating: 4.6,
     ratingCount: 212,
     acceptsRequests: true,
+    isListed: true,
     registerUrl: "https://www.cqc.org.uk/location/1-101",
     websiteUrl: null,
     ...overrides,

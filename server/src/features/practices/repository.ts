@@ -37,6 +37,7 @@ export function selectPractices(
       "googleRating",
       "ratingCount",
       ACCEPTS_REQUESTS.as("acceptsRequests"),
+      "isOpen as isListed",
       "registerUrl",
       "websiteUrl",
     ]);

@@ -50,6 +50,7 @@ export const practiceSchema = z
     googleRating: z.number().nullable(),
     ratingCount: z.int().nullable(),
     acceptsRequests: z.boolean(),
+    isListed: z.boolean().describe("False once the practice has left its register."),
     registerUrl: z.string(),
     websiteUrl: z.string().nullable(),
   })
