@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import { Command } from "commander";
-import { stringify } from "csv-stringify/sync";
 import { sortBy } from "es-toolkit";
+import Papa from "papaparse";
 import { runCommand } from "../src/cli/runCommand.ts";
 import { readLocalities } from "../src/features/imports/gazetteer/readLocalities.ts";
 import { ImportLog } from "../src/features/imports/importLog.ts";
@@ -32,7 +32,7 @@ await runCommand(async () => {
     areas: town.areas.join("|"),
     alternateNames: town.alternateNames.join("|"),
   }));
-  await writeFile(TOWNS_FILE, stringify(townRows, { header: true }));
-  await writeFile(CENTROIDS_FILE, stringify(centroids, { header: true }));
+  await writeFile(TOWNS_FILE, Papa.unparse(townRows, { newline: "\n" }) + "\n");
+  await writeFile(CENTROIDS_FILE, Papa.unparse(centroids, { newline: "\n" }) + "\n");
   console.log(`Wrote ${townRows.length} towns and ${centroids.length} postcode centroids`);
 });

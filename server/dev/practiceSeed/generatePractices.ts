@@ -20,7 +20,7 @@ export interface FictionalPractice {
   details: PracticeDetails;
 }
 
-const POSTCODES_PER_PRACTICE = 150;
+const POSTCODES_PER_PRACTICE = 140;
 const PRACTICES_PER_NORTHERN_IRISH_DISTRICT = 4;
 
 /** No real postcode ends in these letters, so no fictional address can be a real one. */

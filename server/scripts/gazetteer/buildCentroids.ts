@@ -1,4 +1,16 @@
-import { groupBy, median, minBy, round, sortBy, sumBy } from "es-toolkit";
+import {
+  countBy,
+  groupBy,
+  mapValues,
+  maxBy,
+  median,
+  minBy,
+  omit,
+  round,
+  sortBy,
+  sumBy,
+  uniq,
+} from "es-toolkit";
 import { readPostcodes } from "../../src/features/imports/gazetteer/readPostcodes.ts";
 import type { ImportLog } from "../../src/features/imports/importLog.ts";
 import type { BundledCentroid, BundledTown } from "../../src/features/places/bundledGazetteer.ts";
@@ -27,6 +39,9 @@ export async function buildCentroids(
   const townIndex = createSpatialIndex(towns);
   const findTowns = createTownLookup(towns);
   const placesByDistrict = groupBy(postalPlaces, (place) => place.district);
+  const placesByArea = groupBy(postalPlaces, (place) => getArea(place.district));
+  // The area BT is a whole nation, so it has no main town.
+  const mainTownByArea = mapValues(omit(placesByArea, ["BT"]), findCommonestName);
   const centroids = [
     ...(await computeBritishCentroids(postcodesPath, log)),
     ...Object.entries(placesByDistrict)
@@ -38,9 +53,13 @@ export async function buildCentroids(
     const districtTowns = (placesByDistrict[getDistrict(code)] ?? []).flatMap((place) =>
       findTowns(place.name, point),
     );
+    const candidates = [
+      ...(districtTowns.length > 0 ? districtTowns : townIndex.findNearest(point, 5)),
+      ...findTowns(mainTownByArea[getArea(code)] ?? "", point),
+    ];
     // A town's radius grows with the square root of its population.
     const town = minBy(
-      districtTowns.length > 0 ? districtTowns : townIndex.findNearest(point, 5),
+      candidates,
       (candidate) =>
         (computeDistanceKm(candidate, point) + 1) /
         Math.sqrt(candidate.population + MIN_POPULATION),
@@ -49,6 +68,15 @@ export async function buildCentroids(
     const [lat, lng] = [round(point.lat, 4), round(point.lng, 4)];
     return { code, town: town.name, nation: getNation(town), postcodeCount, lat, lng };
   });
+}
+
+function getArea(code: string): string {
+  return code.replace(/\d.*/, "");
+}
+
+function findCommonestName(places: PostalPlace[]): string | undefined {
+  const countByName = countBy(places, (place) => place.name);
+  return maxBy(places, (place) => countByName[place.name] ?? 0)?.name;
 }
 
 function createTownLookup(towns: BundledTown[]): TownLookup {
@@ -68,7 +96,9 @@ async function computeBritishCentroids(path: string, log: ImportLog): Promise<Ce
   for await (const { code, ...point } of readPostcodes([path], log)) {
     // The licence of the Northern Irish postcodes does not permit redistribution.
     if (code.startsWith("BT")) continue;
-    for (const parentCode of [getSector(code), getDistrict(code)]) {
+    // London's SW1A is also part of SW1.
+    const district = getDistrict(code);
+    for (const parentCode of uniq([getSector(code), district, district.replace(/[A-Z]$/, "")])) {
       if (!pointsByCode.has(parentCode)) pointsByCode.set(parentCode, []);
       pointsByCode.get(parentCode)?.push(point);
     }

@@ -1,5 +1,5 @@
 import { text } from "node:stream/consumers";
-import { parse } from "csv-parse/sync";
+import Papa from "papaparse";
 import { readText } from "../../src/features/imports/files/readText.ts";
 import type { Coordinates } from "../../src/features/places/spatialIndex.ts";
 
@@ -57,5 +57,7 @@ export async function readPostalPlaces(path: string): Promise<PostalPlace[]> {
 }
 
 async function readRows(path: string, delimiter: "," | "\t"): Promise<string[][]> {
-  return parse(await text(readText(path, "utf-8")), { delimiter, quote: delimiter === "," });
+  // GeoNames' tab-separated files are unquoted, and fast mode reads a quote as text.
+  const options = { delimiter, fastMode: delimiter === "\t", skipEmptyLines: true };
+  return Papa.parse<string[]>(await text(readText(path, "utf-8")), options).data;
 }

@@ -1,4 +1,4 @@
-import { chunk, snakeCase } from "es-toolkit";
+import { chunk, difference, snakeCase } from "es-toolkit";
 import { sql, type RawBuilder, type Selectable } from "kysely";
 import type { Database, Tables } from "./database.ts";
 
@@ -16,20 +16,26 @@ export async function upsertRows<Table extends keyof Tables>(
   rows: Selectable<Tables[Table]>[],
 ): Promise<number> {
   const columns = Object.keys(rows[0] ?? {});
+  const valueColumns = difference(columns, keyColumns);
   const sqlNames = columns.map((column) => [column, snakeCase(column)] as const);
   let writtenCount = 0;
   for (const batch of chunk(rows as Record<string, unknown>[], BATCH_SIZE)) {
     const records = batch.map((row) =>
       Object.fromEntries(sqlNames.map(([column, sqlName]) => [sqlName, row[column]])),
     );
+    // Unchanged rows are filtered out first, because ON CONFLICT locks each row that it meets.
     const result = await sql`
-      INSERT INTO ${sql.table(table)} AS stored (${joinColumns(columns)})
+      INSERT INTO ${sql.table(table)} (${joinColumns(columns)})
       SELECT ${joinColumns(columns)}
-      FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)})
+      FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)}) AS given
+      WHERE (
+        SELECT (${joinColumns(columns, "stored.")})
+          IS DISTINCT FROM (${joinColumns(columns, "given.")})
+        FROM ${sql.table(table)} AS stored
+        WHERE (${joinColumns(keyColumns, "stored.")}) = (${joinColumns(keyColumns, "given.")})
+      ) IS NOT FALSE
       ON CONFLICT (${joinColumns(keyColumns)}) DO UPDATE
-      SET (${joinColumns(columns)}) = ROW(${joinColumns(columns, "excluded.")})
-      WHERE (${joinColumns(columns, "stored.")})
-        IS DISTINCT FROM (${joinColumns(columns, "excluded.")})
+      SET (${joinColumns(valueColumns)}) = ROW(${joinColumns(valueColumns, "excluded.")})
     `.execute(db);
     writtenCount += Number(result.numAffectedRows);
   }

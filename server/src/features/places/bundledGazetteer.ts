@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { readFile } from "node:fs/promises";
-import { parse } from "csv-parse/sync";
+import Papa from "papaparse";
 import { z } from "zod";
 import { nationSchema } from "../practices/schemas.ts";
 
@@ -33,11 +33,11 @@ export type BundledTown = z.infer<typeof townSchema>;
 export type BundledCentroid = z.infer<typeof centroidSchema>;
 
 export async function readBundledTowns(): Promise<BundledTown[]> {
-  return z.array(townSchema).parse(parse(await readFile(TOWNS_FILE), { columns: true }));
+  return z.array(townSchema).parse(await readRows(TOWNS_FILE));
 }
 
 export async function readBundledCentroids(): Promise<BundledCentroid[]> {
-  return z.array(centroidSchema).parse(parse(await readFile(CENTROIDS_FILE), { columns: true }));
+  return z.array(centroidSchema).parse(await readRows(CENTROIDS_FILE));
 }
 
 export async function computeBundledChecksum(): Promise<string> {
@@ -45,4 +45,8 @@ export async function computeBundledChecksum(): Promise<string> {
     .update(await readFile(TOWNS_FILE))
     .update(await readFile(CENTROIDS_FILE))
     .digest("hex");
+}
+
+async function readRows(file: URL): Promise<unknown[]> {
+  return Papa.parse(await readFile(file, "utf8"), { header: true, skipEmptyLines: true }).data;
 }

@@ -1,25 +1,34 @@
 import { groupBy, uniqBy } from "es-toolkit";
 import type { PostcodeCentroid } from "../../db/directoryTables.ts";
-import { normalizeSearchText } from "../search/searchWords.ts";
+import { normalizeSearchText, splitSearchWords } from "../search/searchWords.ts";
 import { getDistrict } from "./postcodeParts.ts";
 import { computeDistanceKm, createSpatialIndex, type Coordinates } from "./spatialIndex.ts";
 
 /** Sources disagree on a town's centre by up to this distance. */
 const MAX_DUPLICATE_DISTANCE_KM = 5;
 
-/** Removes each place that has the name of an earlier place nearby. */
-export function removeDuplicatePlaces<Named extends Coordinates & { name: string }>(
-  places: Named[],
-): Named[] {
-  const keptByName = new Map<string, Named[]>();
-  return places.filter((place) => {
-    const name = normalizeSearchText(place.name).replaceAll(" ", "");
-    const kept = keptByName.get(name) ?? [];
-    if (kept.some((other) => computeDistanceKm(place, other) <= MAX_DUPLICATE_DISTANCE_KM)) {
-      return false;
+type NamedPoint = Coordinates & { name: string; alternateNames: string[] };
+
+/** Removes each of `candidates` that has a name of a nearby known place or earlier candidate. */
+export function removeDuplicatePlaces<Candidate extends NamedPoint>(
+  candidates: Candidate[],
+  knownPlaces: NamedPoint[],
+  maxDistanceKm = MAX_DUPLICATE_DISTANCE_KM,
+): Candidate[] {
+  const pointsByKey = new Map<string, Coordinates[]>();
+  const getKey = (name: string): string => splitSearchWords(name).join("");
+  function addPlace(place: NamedPoint): void {
+    for (const key of [place.name, ...place.alternateNames].map(getKey)) {
+      pointsByKey.set(key, [...(pointsByKey.get(key) ?? []), place]);
     }
-    keptByName.set(name, [...kept, place]);
-    return true;
+  }
+
+  knownPlaces.forEach(addPlace);
+  return candidates.filter((candidate) => {
+    const namesakes = pointsByKey.get(getKey(candidate.name)) ?? [];
+    const isNew = namesakes.every((point) => computeDistanceKm(candidate, point) > maxDistanceKm);
+    if (isNew) addPlace(candidate);
+    return isNew;
   });
 }
 

@@ -1,4 +1,5 @@
 import { sortBy } from "es-toolkit";
+import { listWordRuns } from "../search/searchWords.ts";
 
 /** A complete outward code ("LS1") and the first 0 to 3 characters of an inward code ("4AP"). */
 export interface PartialPostcode {
@@ -19,11 +20,7 @@ const MAX_WORD_COUNT = 4;
  * then the one with the fewest look-alike characters replaced.
  */
 export function parsePostcodeQuery(words: string[]): PartialPostcode[] {
-  const readings = words.flatMap((_, startIndex) =>
-    words
-      .slice(startIndex, startIndex + MAX_WORD_COUNT)
-      .flatMap((_, offset) => listReadings(words.slice(startIndex, startIndex + offset + 1))),
-  );
+  const readings = listWordRuns(words, MAX_WORD_COUNT).flatMap(listReadings);
   return sortBy(readings, [
     ({ outward, inward }) => -(outward + inward).length,
     "replacementCount",

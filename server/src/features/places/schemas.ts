@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+export const MAX_SUGGESTION_COUNT = 10;
+
 export const placeSchema = z
   .object({
     placeId: z.string(),

@@ -1,6 +1,5 @@
 import type { Database } from "../../db/database.ts";
 import { normalizeSearchText } from "../search/searchWords.ts";
-import { findCorrections } from "../search/spelling.ts";
 import type { Place } from "./schemas.ts";
 import { searchPlaceNames } from "./searchPlaceNames.ts";
 import {
@@ -10,7 +9,7 @@ import {
   searchPostcodes,
 } from "./searchPostcodes.ts";
 
-const MAX_SUGGESTION_COUNT = 10;
+const POSTCODE_AREA_PATTERN = /^[a-z]{1,2}$/;
 const COUNTRY_SUFFIX_PATTERN = / (u ?k|gb|united kingdom|(great )?britain)$/;
 
 /** Returns the suggestions of the first interpretation of `query` that has any. */
@@ -18,21 +17,12 @@ export async function searchPlaces(db: Database, query: string): Promise<Place[]
   const text = normalizeSearchText(query).replace(COUNTRY_SUFFIX_PATTERN, "");
   if (text === "") return [];
   const words = text.split(" ");
-  const limit = MAX_SUGGESTION_COUNT;
-  const searches: (() => Promise<Place[]>)[] = [
-    () => searchPostcodes(db, words, limit),
-    () => searchPlaceNames(db, [words], limit),
-    () => (text.length <= 2 ? searchDistricts(db, text.toUpperCase(), limit) : searchMisspelt()),
-  ];
-  async function searchMisspelt(): Promise<Place[]> {
-    const corrections = await findCorrections(db, "places", words);
-    return searchPlaceNames(db, [...corrections, [words.join("")]], limit);
-  }
-  for (const search of searches) {
-    const places = await search();
-    if (places.length > 0) return places;
-  }
-  return [];
+
+  const postcodePlaces = await searchPostcodes(db, words);
+  if (postcodePlaces.length > 0) return postcodePlaces;
+  const namedPlaces = await searchPlaceNames(db, words);
+  if (namedPlaces.length > 0 || !POSTCODE_AREA_PATTERN.test(text)) return namedPlaces;
+  return searchDistricts(db, text.toUpperCase());
 }
 
 export function findPlace(db: Database, placeId: string): Promise<Place | undefined> {

@@ -11,7 +11,7 @@ const MAX_CENTROID_DISTANCE_KM = 6;
 
 export interface PracticeLocation extends Coordinates {
   isApproximate: boolean;
-  /** The town in the address, if the gazetteer has it, then the town of the postcode. */
+  /** The town in the address, if it has one, then the town of the postcode. */
   towns: string[];
 }
 
@@ -41,7 +41,10 @@ export async function createGeocoder(
     const addressTowns = addressLines
       .flatMap((line) => townsByName.get(normalizeSearchText(line)) ?? [])
       .filter((town) => computeDistanceKm(town, point) <= MAX_TOWN_DISTANCE_KM);
-    const townNames = [addressTowns.at(-1)?.name, (sector ?? district)?.town];
+    const townNames = [
+      addressTowns.at(-1)?.name ?? findLocalityLine(addressLines),
+      (sector ?? district)?.town,
+    ];
     const isApproximate = point === district;
     // A rural district holds several towns, and its centroid can be far from the one addressed.
     const [addressTown = point] = addressTowns;
@@ -50,6 +53,14 @@ export async function createGeocoder(
     const { lat, lng } = isCentroidRemote ? addressTown : point;
     return { lat, lng, isApproximate, towns: townNames.filter((name) => name !== undefined) };
   };
+}
+
+/** Returns the last line, unless it is the only one or names a street or a county. */
+function findLocalityLine(addressLines: string[]): string | undefined {
+  const line = addressLines.slice(1).at(-1);
+  return /\d|shire$|\b(road|street|lane|avenue|terrace|square)\b/i.test(line ?? "")
+    ? undefined
+    : line;
 }
 
 async function loadTownsByName(db: Database): Promise<Map<string, Town[]>> {

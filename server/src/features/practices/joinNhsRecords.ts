@@ -7,6 +7,7 @@ import {
   hasSameName,
   hasSameSpecialties,
   hasSimilarName,
+  isNameLine,
   type PracticeIdentity,
 } from "./practiceIdentity.ts";
 
@@ -15,14 +16,18 @@ export type NhsJoin = { records: NhsRecord[] } & (
   { status: "joined"; practiceId: string; rank: number } | { status: "unmatched" | "ambiguous" }
 );
 
+type JoinRule = (
+  nhs: PracticeIdentity,
+  entry: PracticeIdentity,
+  isReferralOnly: boolean,
+) => boolean;
+
 /** In descending order of strength. */
-const JOIN_RULES: ((first: PracticeIdentity, second: PracticeIdentity) => boolean)[] = [
-  (first, second) => hasSameName(first, second) && !hasDifferentBuilding(first, second),
-  (first, second) => hasSimilarName(first, second) && !hasDifferentBuilding(first, second),
-  // These rank equally, so a name and an address that point to different practices are ambiguous.
-  (first, second) =>
-    hasSameName(first, second) ||
-    (hasSameBuilding(first, second) && hasSameSpecialties(first, second)),
+const JOIN_RULES: JoinRule[] = [
+  (nhs, entry) => hasSameName(nhs, entry) && !hasDifferentBuilding(nhs, entry),
+  (nhs, entry) => hasSimilarName(nhs, entry) && !hasDifferentBuilding(nhs, entry),
+  // One rule, so that a name and an address that point to different practices are ambiguous.
+  (nhs, entry, isReferralOnly) => hasSameName(nhs, entry) || isOccupier(nhs, entry, isReferralOnly),
 ];
 
 /**
@@ -50,9 +55,8 @@ export function joinNhsRecords(records: NhsRecord[], entries: RegisterEntry[]): 
 }
 
 function findStrongestEntry(records: NhsRecord[], entries: RegisterEntry[]): NhsJoin {
-  // The acceptance file has no address, so its record uses that of another source.
-  const addressLines = records.find((record) => record.addressLines.length > 0)?.addressLines ?? [];
-  const identities = records.map((record) => buildIdentity(record.name, addressLines));
+  const identities = buildNhsIdentities(records);
+  const isReferralOnly = records.some((record) => record.details.isReferralOnly);
   const candidates = entries.map((entry) => ({
     practiceId: entry.practiceId,
     pairs: [entry.name, ...entry.alternateNames]
@@ -62,14 +66,34 @@ function findStrongestEntry(records: NhsRecord[], entries: RegisterEntry[]): Nhs
 
   for (const [ruleIndex, isMatch] of JOIN_RULES.entries()) {
     const [match, ...others] = candidates.filter(({ pairs }) =>
-      pairs.some((pair) => isMatch(...pair)),
+      pairs.some((pair) => isMatch(...pair, isReferralOnly)),
     );
     if (!match) continue;
     if (others.length > 0) return { records, status: "ambiguous" };
     // Of a practice's general contract and its referral contract, the general one describes it.
-    const isReferralOnly = records.some((record) => record.details.isReferralOnly);
     const rank = 2 * ruleIndex + Number(isReferralOnly);
     return { records, status: "joined", practiceId: match.practiceId, rank };
   }
   return { records, status: "unmatched" };
+}
+
+function buildNhsIdentities(records: NhsRecord[]): PracticeIdentity[] {
+  // The acceptance file has no address, so its record uses that of another source.
+  const addressLines = records.find((record) => record.addressLines.length > 0)?.addressLines ?? [];
+  // "Mr J Smith" at "Park Orthodontics, 12 Park Row" is an orthodontist.
+  const tradingName = addressLines.filter(isNameLine).join(" ");
+  return records.map(({ name }) => ({
+    ...buildIdentity(name, addressLines),
+    specialties: buildIdentity(`${name} ${tradingName}`, []).specialties,
+  }));
+}
+
+/** A referral service at a general practice's address, under another name, is its tenant. */
+function isOccupier(
+  nhs: PracticeIdentity,
+  entry: PracticeIdentity,
+  isReferralOnly: boolean,
+): boolean {
+  if (isReferralOnly && entry.specialties.length === 0) return false;
+  return hasSameBuilding(nhs, entry) && hasSameSpecialties(nhs, entry);
 }

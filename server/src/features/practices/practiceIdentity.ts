@@ -1,5 +1,5 @@
 import { difference, intersection, isEqual, isSubset } from "es-toolkit";
-import { splitNameWords } from "./searchTerms.ts";
+import { isGenericWord, splitNameWords, stemWord } from "./nameWords.ts";
 
 /** The parts of a name and address by which two records with one postcode are compared. */
 export interface PracticeIdentity {
@@ -12,13 +12,6 @@ export interface PracticeIdentity {
   buildingNumbers: string[];
 }
 
-const GENERIC_WORDS = new Set(
-  `associate associates at branch care center centre centres clinic clinics dental dentalcare
-  dentist dentistry dentists dr family group health healthcare house miss mr mrs ms of partners
-  partnership practice practices service services studio surgeon surgeons surgeries
-  surgery`.split(/\s+/),
-);
-
 // A specialist often rents a room in a general practice, under a similar name.
 const SPECIALTY_PATTERNS = [
   /ortho|brace/,
@@ -28,27 +21,30 @@ const SPECIALTY_PATTERNS = [
   /hygien/,
   /sedation/,
   /referral/,
-  /emergency|urgent|outofhours|nightdent/,
+  /emergency|urgent|outofhour|nightdent/,
   /community|specialcare|nhs.*trust/,
 ];
 
-const ABBREVIATIONS = new Map(Object.entries({ road: "rd", street: "st", avenue: "ave" }));
 const ROOM_PATTERN = /\b(units?|flat|suites?|rooms?|level|floor|office) [\d &/-]+[a-z]?\b/gi;
 
 export function buildIdentity(name: string, addressLines: string[]): PracticeIdentity {
-  const nameWords = splitAbbreviatedWords(name);
+  const nameWords = splitStemmedWords(name);
   const nameKey = nameWords.join("");
-  // Some sources repeat the name as a line of the address.
-  const lines = addressLines.filter((line) => !/^\D*(dent|ortho|surgery)\D*$/i.test(line));
+  const lines = addressLines.filter((line) => !isNameLine(line));
   const streetAddress = lines.join(", ").replace(ROOM_PATTERN, "").toLowerCase();
   return {
     nameKey,
-    distinctiveWords: nameWords.filter((word) => !GENERIC_WORDS.has(word)),
+    distinctiveWords: nameWords.filter((word) => !isGenericWord(word)),
     specialties: SPECIALTY_PATTERNS.filter((pattern) => pattern.test(nameKey)).map(String),
-    addressWords: splitAbbreviatedWords(lines.join(" ")),
-    firstLineKey: lines.length > 1 ? splitAbbreviatedWords(lines[0] ?? "").join("") : "",
+    addressWords: splitStemmedWords(lines.join(" ")),
+    firstLineKey: lines.length > 1 ? splitStemmedWords(lines[0] ?? "").join("") : "",
     buildingNumbers: streetAddress.match(/\b\d+[a-z]?\b/g) ?? [],
   };
+}
+
+/** Some sources give a trading name as a line of the address. */
+export function isNameLine(addressLine: string): boolean {
+  return /^\D*(dental|dentist|orthodont|surgery)\D*$/i.test(addressLine);
 }
 
 /** A name such as "Dental Surgery" does not identify a practice in another building. */
@@ -63,12 +59,13 @@ export function hasSimilarName(first: PracticeIdentity, second: PracticeIdentity
   if (first.distinctiveWords.join("") === second.distinctiveWords.join("")) {
     return first.distinctiveWords.length > 0;
   }
-  // Neighbours share their street and town, so those words are no evidence.
+  // Neighbours share their street and town, so those words count only when there are no others.
   const addressWords = [...first.addressWords, ...second.addressWords];
   const firstWords = difference(first.distinctiveWords, addressWords);
   const secondWords = difference(second.distinctiveWords, addressWords);
-  if (firstWords.length === 0 || secondWords.length === 0) return false;
-  return isSubset(firstWords, secondWords) || isSubset(secondWords, firstWords);
+  return firstWords.length === 0 && secondWords.length === 0
+    ? hasNestedWords(first.distinctiveWords, second.distinctiveWords)
+    : hasNestedWords(firstWords, secondWords);
 }
 
 export function hasSameSpecialties(first: PracticeIdentity, second: PracticeIdentity): boolean {
@@ -87,6 +84,11 @@ export function hasDifferentBuilding(first: PracticeIdentity, second: PracticeId
   return intersection(first.buildingNumbers, second.buildingNumbers).length === 0;
 }
 
-function splitAbbreviatedWords(text: string): string[] {
-  return splitNameWords(text).map((word) => ABBREVIATIONS.get(word) ?? word);
+function hasNestedWords(first: string[], second: string[]): boolean {
+  if (first.length === 0 || second.length === 0) return false;
+  return isSubset(first, second) || isSubset(second, first);
+}
+
+function splitStemmedWords(text: string): string[] {
+  return splitNameWords(text).map(stemWord);
 }

@@ -1,10 +1,6 @@
 import { difference, uniq } from "es-toolkit";
 import { listPrefixes, splitSearchWords } from "../search/searchWords.ts";
-
-const IGNORED_WORDS = new Set(["the", "and", "ltd", "limited", "llp"]);
-
-/** Distinguishes address terms from name terms, so that an address alone matches nothing. */
-const ADDRESS_MARKER = "@";
+import { splitNameWords } from "./nameWords.ts";
 
 export interface SearchablePractice {
   name: string;
@@ -12,13 +8,6 @@ export interface SearchablePractice {
   addressLines: string[];
   towns: string[];
   postcode: string;
-}
-
-/** Omits words such as "the" and "ltd", unless `name` has no other word. */
-export function splitNameWords(name: string): string[] {
-  const words = splitSearchWords(name);
-  const significantWords = words.filter((word) => !IGNORED_WORDS.has(word));
-  return significantWords.length > 0 ? significantWords : words;
 }
 
 /** Returns each copy of `words` in which one pair of adjacent words is concatenated. */
@@ -29,39 +18,36 @@ export function joinAdjacentWords(words: string[]): string[][] {
 /**
  * Builds the values of search_name and search_terms. Every prefix is a term of its own, because
  * GIN evaluates `dent:*` by reading all of its rows, whereas it skips through a plain term's.
- * Whole words have weight A.
+ * The whole words of the name, the town and the postcode have weight A.
  */
 export function buildSearchColumns(practice: SearchablePractice): {
   searchName: string;
   searchTerms: string;
 } {
   const names = [practice.name, ...practice.alternateNames].map(splitNameWords);
-  const townWords = practice.towns.flatMap(splitSearchWords);
+  const townWords = uniq(practice.towns).flatMap(splitSearchWords);
   const [outward = "", inward = ""] = splitSearchWords(practice.postcode);
-  const addressWords = [
-    ...practice.addressLines.flatMap(splitSearchWords),
-    ...townWords,
-    outward,
-    inward,
-    outward + inward,
-  ];
-  const addressPrefixes = [
-    ...[...townWords, inward].flatMap((word) => listPrefixes(word)),
-    ...listPrefixes(outward.replace(/\d.*/, "")),
-    outward + inward.slice(0, -1),
-  ];
   const words = uniq([
     ...names.flat(),
     ...names.flatMap(joinAdjacentWords).flat(),
-    ...addressWords.map((word) => ADDRESS_MARKER + word),
+    ...[...townWords, outward, inward, outward + inward].map(markAsAddress),
   ]);
-  const prefixes = uniq([
+  const addressTerms = [
+    ...splitSearchWords(practice.addressLines.join(" ")),
+    ...[...townWords, inward, outward.replace(/\d.*/, "")].flatMap((word) => listPrefixes(word)),
+    outward + inward.slice(0, -1),
+  ];
+  const otherTerms = uniq([
     ...names.flat().flatMap((word) => listPrefixes(word)),
-    ...addressPrefixes.map((prefix) => ADDRESS_MARKER + prefix),
+    ...addressTerms.map(markAsAddress),
   ]);
   return {
     searchName: splitNameWords(practice.name).join(""),
-    searchTerms: [...words.map((word) => `${word}:1A`), ...difference(prefixes, words)].join(" "),
+    searchTerms: [
+      ...words.map((word) => `${word}:1A`),
+      // A term without a position would match every weight.
+      ...difference(otherTerms, words).map((term) => `${term}:1`),
+    ].join(" "),
   };
 }
 
@@ -79,8 +65,19 @@ export function buildTermQuery(phrases: string[][], match: "prefixes" | "wholeWo
   const conjunctions = phrases.map((words) =>
     words
       .map((word) => word + weight)
-      .map((term, index) => (index === 0 ? term : `(${term} | ${ADDRESS_MARKER}${term})`))
+      .map((term, index) => (index === 0 ? term : `(${term} | ${markAsAddress(term)})`))
       .join(" & "),
   );
   return conjunctions.join(" | ");
+}
+
+/** Builds a tsquery that matches when a phrase ends in a word of the town or the postcode. */
+export function buildTownQuery(phrases: string[][]): string {
+  const lastWords = uniq(phrases.flatMap((words) => words.slice(-1)));
+  return lastWords.map((word) => `${markAsAddress(word)}:A`).join(" | ");
+}
+
+/** Distinguishes address terms from name terms, so that an address alone matches nothing. */
+function markAsAddress(term: string): string {
+  return `@${term}`;
 }

@@ -17,6 +17,15 @@ export function normalizeSearchText(text: string): string {
   return splitSearchWords(text).join(" ");
 }
 
+/** Returns every run of 1 to `maxLength` consecutive `words`. */
+export function listWordRuns(words: string[], maxLength: number): string[][] {
+  return words.flatMap((_, startIndex) =>
+    words
+      .slice(startIndex, startIndex + maxLength)
+      .map((_, offset) => words.slice(startIndex, startIndex + offset + 1)),
+  );
+}
+
 /** Returns the prefixes of `word` that have at least `minLength` characters, including `word`. */
 export function listPrefixes(word: string, minLength = 1): string[] {
   const prefixes = [];

@@ -3,7 +3,10 @@ import { sql } from "kysely";
 import type { Database } from "../../db/database.ts";
 import type { Vocabulary } from "../../db/directoryTables.ts";
 
-const CORRECTABLE_WORD_PATTERN = /^(?=.*[a-z])[a-z0-9]{1,30}$/;
+const CORRECTABLE_WORD_PATTERN = /^(?=.*[a-z])[a-z0-9]{2,30}$/;
+
+/** Bounds the work for a text of many short words, each of which has dozens of corrections. */
+const MAX_CORRECTION_COUNT = 40;
 
 /** Makes `words` available as corrections. A word that no row uses any more is harmless. */
 export async function addVocabularyWords(
@@ -11,13 +14,13 @@ export async function addVocabularyWords(
   vocabulary: Vocabulary,
   words: string[],
 ): Promise<void> {
-  const alphabeticWords = uniq(words).filter((word) => /^[a-z]{2,30}$/.test(word));
+  const correctableWords = uniq(words).filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
   await sql`
     INSERT INTO spelling_patterns (pattern, vocabulary, word)
     SELECT CASE index WHEN 0 THEN word ELSE overlay(word PLACING '?' FROM index) END AS pattern,
       ${vocabulary}, word
     FROM (
-      SELECT unnest(${alphabeticWords}::text[]) COLLATE "C" AS word
+      SELECT unnest(${correctableWords}::text[]) COLLATE "C" AS word
       EXCEPT SELECT word FROM spelling_patterns WHERE vocabulary = ${vocabulary} AND pattern = word
     ) AS new_words, generate_series(0, length(word)) AS index
     ORDER BY pattern
@@ -41,12 +44,20 @@ export async function findCorrections(
     .where(sql<boolean>`pattern = ANY(${patternsByIndex.flat()})`)
     .where("vocabulary", "=", vocabulary)
     .execute();
-  return patternsByIndex.flatMap((patterns, index) => {
-    const replacements = rows.filter((row) => patterns.includes(row.pattern));
-    return uniq(replacements.map((row) => row.word))
-      .filter((word) => word !== words[index])
-      .map((word) => words.with(index, word));
-  });
+
+  const isUnknown = (word: string): boolean =>
+    CORRECTABLE_WORD_PATTERN.test(word) && !rows.some((row) => row.word === word);
+  // An unknown word must be the misspelt one, unless it is the last, which may be incomplete.
+  const unknownIndex = words.slice(0, -1).findIndex(isUnknown);
+  const suspectIndexes = unknownIndex >= 0 ? [unknownIndex] : range(words.length).reverse();
+  return suspectIndexes
+    .flatMap((index) => {
+      const replacements = rows.filter((row) => patternsByIndex[index]?.includes(row.pattern));
+      return uniq(replacements.map((row) => row.word))
+        .filter((word) => word !== words[index])
+        .map((word) => words.with(index, word));
+    })
+    .slice(0, MAX_CORRECTION_COUNT);
 }
 
 function listEditPatterns(word: string): string[] {

@@ -10,7 +10,7 @@ export interface TableFormat<Column extends string = string> {
   encoding?: TextEncoding;
   /** The accepted headings of each column. Letter case, spaces and punctuation are ignored. */
   columns: Record<Column, string[]>;
-  optionalColumns?: NoInfer<Column>[];
+  optionalColumns?: readonly NoInfer<Column>[];
   /** For a hand-written file, in which an unknown heading is likely a misspelt optional one. */
   rejectsUnknownColumns?: boolean;
 }

@@ -1,8 +1,8 @@
-import { pipeline } from "node:stream";
-import { CsvError, parse } from "csv-parse";
-import { noop } from "es-toolkit";
+import { Readable } from "node:stream";
+import Papa from "papaparse";
 import type { ImportLog } from "../importLog.ts";
 import { findHeader, type Header, type TableFormat } from "./findHeader.ts";
+import { cleanText } from "./parseFields.ts";
 import { readText } from "./readText.ts";
 
 export interface TableRow<Column extends string> {
@@ -24,12 +24,15 @@ export async function* readTable<Column extends string>(
     const columnIndexes = (Object.keys(format.columns) as Column[]).map(
       (column) => [column, header.columns.indexOf(column)] as const,
     );
-    let rowNumber = header.lineNumber;
+    let rowNumber = 0;
     let hasRows = false;
-    try {
-      for await (const fields of parseRecords(path, header)) {
+    for await (const { data, errors } of parseChunks(path, header)) {
+      for (const [rowIndex, fields] of data.entries()) {
         const position = `${path} row ${++rowNumber}`;
-        if (fields.every(isBlank)) continue;
+        if (errors.some((error) => error.row === rowIndex)) {
+          throw new Error(`${position} has an unclosed quote: the file is truncated or malformed`);
+        }
+        if (rowNumber <= header.lineNumber || fields.every(isBlank)) continue;
         assertFieldCount(position, fields, header.headings.length);
         const cells = {} as Record<Column, string>;
         for (const [column, index] of columnIndexes) cells[column] = cleanText(fields[index] ?? "");
@@ -37,9 +40,6 @@ export async function* readTable<Column extends string>(
         log.countRow();
         yield { position, cells };
       }
-    } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
-      throw new Error(`${path} is truncated or malformed: ${error.message}`, { cause: error });
     }
     if (!hasRows) throw new Error(`${path} is empty: it has a header and no rows`);
   }
@@ -55,27 +55,21 @@ export async function readAllRows<Column extends string>(
   return rows;
 }
 
-/** Trims `text`, and replaces each run of whitespace or control characters with one space. */
-export function cleanText(text: string): string {
-  return text
-    .normalize()
-    .replace(/\p{Format}/gu, "")
-    .replace(/[\s\p{Control}]+/gu, " ")
-    .trim();
-}
-
-function parseRecords(path: string, header: Header): AsyncIterable<string[]> {
-  const parser = parse({
+/** Adapts Papa Parse's chunk callback, which is far faster than its stream of rows. */
+function parseChunks(path: string, header: Header): AsyncIterable<Papa.ParseResult<string[]>> {
+  const text = Readable.from(readText(path, header.format.encoding ?? "utf-8"));
+  const results = new Readable({ objectMode: true, read: () => void text.resume() });
+  Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
-    record_delimiter: ["\r\n", "\n", "\r"],
-    from_line: header.lineNumber + 1,
-    // The NHS website's files use "¬" in place of quoting, so a quote in them is text.
-    quote: header.delimiter !== "¬",
-    relax_quotes: true,
-    relax_column_count: true,
-    ltrim: header.delimiter !== "\t",
+    // The NHS website's files use "¬" in place of quoting, and fast mode reads a quote as text.
+    fastMode: header.delimiter === "¬" || undefined,
+    chunk: (result) => {
+      if (!results.push(result)) text.pause();
+    },
+    complete: () => results.push(null),
+    error: (error) => results.destroy(error),
   });
-  return pipeline(readText(path, header.format.encoding ?? "utf-8"), parser, noop);
+  return results.on("close", () => text.destroy());
 }
 
 function assertFieldCount(position: string, fields: string[], expectedCount: number): void {

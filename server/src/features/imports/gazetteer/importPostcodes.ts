@@ -73,8 +73,13 @@ async function stagePostcodes(
 }
 
 async function insertBatch(db: Database, batch: Postcode[]): Promise<void> {
+  // No value needs quoting, and an array literal is parsed several times faster than JSON.
+  const formatArray = (column: keyof Postcode): string =>
+    `{${batch.map((postcode) => postcode[column]).join()}}`;
   await sql`
-    INSERT INTO staged_postcodes
-    SELECT * FROM json_populate_recordset(NULL::postcodes, ${JSON.stringify(batch)})
+    INSERT INTO staged_postcodes (code, lat, lng)
+    SELECT unnest(${formatArray("code")}::text[]),
+      unnest(${formatArray("lat")}::float[]),
+      unnest(${formatArray("lng")}::float[])
   `.execute(db);
 }

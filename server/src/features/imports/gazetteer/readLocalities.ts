@@ -1,4 +1,4 @@
-import { range, uniq } from "es-toolkit";
+import { partition, range, uniq } from "es-toolkit";
 import type { Coordinates } from "../../places/spatialIndex.ts";
 import type { TableFormat } from "../files/findHeader.ts";
 import { parseUkCoordinates } from "../files/parseFields.ts";
@@ -6,9 +6,11 @@ import { readTable } from "../files/readTable.ts";
 import type { ImportLog } from "../importLog.ts";
 
 export interface Locality extends Coordinates {
-  onsId: string;
+  localityId: string;
   name: string;
+  isBuiltUpArea: boolean;
   nation: string;
+  district: string;
   /** The ceremonial county in England, and the council area elsewhere. */
   labelArea: string;
   areas: string[];
@@ -23,18 +25,22 @@ const PLACE_NAMES_FORMAT = {
   description: "the ONS Index of Place Names",
   encoding: "windows-1252",
   columns: {
-    onsId: ["placeid"],
+    localityId: ["placeid"],
     name: listYearlyHeadings("place"),
     kind: ["descnm"],
     county: ["ctyltnm"],
     historicCounty: ["ctyhistnm"],
+    countyIn1991: ["cty91nm"],
     district: listYearlyHeadings("lad"),
     nation: listYearlyHeadings("ctry"),
     lat: ["lat"],
     lng: ["long"],
   },
-  optionalColumns: ["historicCounty" as const],
+  optionalColumns: ["historicCounty", "countyIn1991"] as const,
 } satisfies TableFormat;
+
+/** How an accented letter saved as UTF-8 reads in Windows-1252. */
+const UTF8_ACCENT_PATTERN = /Ã[^ -~]/;
 
 const AREA_NAME_BY_ONS_NAME = new Map([
   ["City and County of the City of L", "Greater London"],
@@ -52,25 +58,52 @@ export async function readLocalities(paths: string[], log: ImportLog): Promise<L
   const localities: Locality[] = [];
   for await (const { position, cells } of readTable(paths, PLACE_NAMES_FORMAT, log)) {
     const coordinates = parseUkCoordinates(cells.lat, cells.lng);
-    if (cells.kind.toUpperCase() !== "LOC") {
+    const kind = cells.kind.toUpperCase();
+    // "Bluntisham and Colne" is two villages, each of which is a locality.
+    const isBuiltUpArea = kind === "BUA" && !/,| and /.test(cells.name);
+    if (kind !== "LOC" && !isBuiltUpArea) {
       log.skip("not a locality");
-    } else if (!coordinates || !cells.name || !cells.onsId) {
+    } else if (!coordinates || !cells.name || !cells.localityId) {
       log.skip("no id, name or coordinates", position);
     } else {
       const area = (/^england$/i.test(cells.nation) && cells.county) || cells.district;
       const labelArea = AREA_NAME_BY_ONS_NAME.get(area) ?? (area || cells.nation);
       localities.push({
-        onsId: cells.onsId,
+        localityId: cells.localityId,
         // The index lists "Little Ashley" a second time as "Ashley, Little".
         name: cells.name.replace(/ \(.*/, "").replace(/^(.+), (.+)$/, "$2 $1"),
+        isBuiltUpArea,
         nation: cells.nation,
+        district: cells.district,
         labelArea,
-        areas: uniq([labelArea, cells.district, cells.historicCounty, cells.nation]),
+        areas: uniq([
+          labelArea,
+          cells.district,
+          cells.historicCounty,
+          cells.countyIn1991,
+          cells.nation,
+        ]),
         ...coordinates,
       });
     }
   }
-  return localities;
+  return removeMisencodedNames(localities, paths, log);
+}
+
+/** The published file has a few UTF-8 names. One in which most accents are UTF-8 was saved again. */
+function removeMisencodedNames(
+  localities: Locality[],
+  paths: string[],
+  log: ImportLog,
+): Locality[] {
+  const [misencoded, others] = partition(localities, ({ name }) => UTF8_ACCENT_PATTERN.test(name));
+  if (misencoded.length > others.filter(({ name }) => /[^ -~]/.test(name)).length) {
+    throw new Error(
+      `${paths.join(", ")} is not Windows-1252 text: import it as the ONS publishes it`,
+    );
+  }
+  for (const { name } of misencoded) log.skip("misencoded name", name);
+  return others;
 }
 
 /** Returns "Leeds, Kent", or "Bristol, England" for a place that its area is named after. */

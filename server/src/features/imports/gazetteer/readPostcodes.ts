@@ -27,6 +27,6 @@ export async function* readPostcodes(paths: string[], log: ImportLog): AsyncGene
     if (/\d/.test(cells.terminatedOn)) log.skip("terminated postcode");
     else if (!code) log.skip("invalid postcode", position);
     else if (!coordinates) log.skip("no coordinates in the UK", position);
-    else yield { code, ...coordinates };
+    else yield { code, lat: coordinates.lat, lng: coordinates.lng };
   }
 }

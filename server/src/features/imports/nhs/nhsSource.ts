@@ -5,10 +5,9 @@ import type { NhsRecord } from "../../../db/directoryTables.ts";
 import { upsertRows } from "../../../db/upsertRows.ts";
 import type { NhsAcceptance, PracticeDetails } from "../../practices/practiceDetails.ts";
 import { rebuildPractices } from "../../practices/rebuildPractices.ts";
-import { parseEmail, parsePostcode } from "../files/parseFields.ts";
-import { cleanText } from "../files/readTable.ts";
+import { cleanText, parseEmail, parsePostcode } from "../files/parseFields.ts";
 import type { ImportCounts, ImportInput } from "../importer.ts";
-import { cleanDisplayText, parseAddressLines } from "../registers/cleanFields.ts";
+import { cleanDisplayText, parseAddressLines } from "../cleanFields.ts";
 
 export type DatedInput = ImportInput & { sourceDate: string };
 

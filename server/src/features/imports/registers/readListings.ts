@@ -3,7 +3,7 @@ import { buildIdentity, type PracticeIdentity } from "../../practices/practiceId
 import { parsePostcode } from "../files/parseFields.ts";
 import { readTable } from "../files/readTable.ts";
 import type { ImportInput } from "../importer.ts";
-import { cleanDisplayText, parseAddressLines, parseWebsiteUrl } from "./cleanFields.ts";
+import { cleanDisplayText, parseAddressLines, parseWebsiteUrl } from "../cleanFields.ts";
 import { IN_A_PRISON, type RegisterFormat, type RegisterRow } from "./registerFormats.ts";
 import { REGISTER_URL_BY_NATION } from "./registerUrls.ts";
 
@@ -20,7 +20,7 @@ const DEREGISTERED_PATTERN = /\bde[\s\p{Dash}]?registered\b/iu;
 
 const PRACTICE_NAME_PATTERN = /dent[aiu]|dontic|smile|t(oo|ee)th|clinic|practice|surgery/i;
 const ADDRESS_LINE_PATTERN =
-  /^(\d|(units?|flat|office|suite)\b)|\b(floor|road|street|avenue|lane|(business|retail) park)$/i;
+  /^(\d|(units?|flat|office|suite)\b)|\b(floor|house|road|street|avenue|lane|(business|retail) park)$/i;
 
 /** Reads the rows that describe a dentist open to the public, in file order. */
 export async function readListings(
@@ -74,9 +74,13 @@ function parseNameAndAddress(row: RegisterRow): Pick<Listing, "name" | "addressL
   if (row.name !== undefined) return { name: cleanDisplayText(row.name), addressLines };
 
   const [firstLine = "", ...otherLines] = addressLines;
-  if (PRACTICE_NAME_PATTERN.test(firstLine) || !ADDRESS_LINE_PATTERN.test(firstLine)) {
+  if (PRACTICE_NAME_PATTERN.test(firstLine)) {
     return { name: firstLine.replace(/^T\/A /, ""), addressLines: otherLines };
   }
+  const [firstField = "", ...otherFields] = row.addressFields.filter(Boolean);
+  if (otherFields.length > 0 && !ADDRESS_LINE_PATTERN.test(firstLine)) {
+    return { name: cleanDisplayText(firstField), addressLines: parseAddressLines(otherFields) };
+  }
   const street = addressLines.find((line) => !/^(units?|flat|suite) \S+$|floor/i.test(line));
-  return { name: `Dental practice at ${street ?? firstLine}`, addressLines };
+  return { name: firstLine && `Dental practice at ${street ?? firstLine}`, addressLines };
 }

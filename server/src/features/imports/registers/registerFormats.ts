@@ -45,10 +45,13 @@ export const CQC_FORMAT = defineRegister({
     serviceTypes: ["Service types"],
   },
   optionalColumns: ["alternateName", "website"],
-  mapRow: ({ id, address, serviceTypes, ...cells }) => ({
-    ...cells,
+  mapRow: ({ id, name, alternateName, address, postcode, website, serviceTypes }) => ({
     registerId: id.toUpperCase(),
+    name,
+    alternateName,
     addressFields: [address],
+    postcode,
+    website,
     registerUrl: `${REGISTER_URL_BY_NATION.england}/location/${id.toUpperCase()}`,
     skipReason: getCqcSkipReason(serviceTypes.toLowerCase().split(/ ?\| ?/)),
   }),

@@ -1,7 +1,7 @@
 import { capitalize, uniqBy } from "es-toolkit";
 import { replace as replacePostcodes } from "postcode";
 import { z } from "zod";
-import { normalizeSearchText } from "../../search/searchWords.ts";
+import { normalizeSearchText } from "../search/searchWords.ts";
 
 const PHONE_LABEL = String.raw`\b(?:tel(?:ephone)?|phone|mob(?:ile)?|fax|call|t(?=:))(?: no| us| on)*[.:\s]*`;
 const PHONE_NUMBER = String.raw`(?:\+|\(|\b)(?:(?:00)?44[ .-]?(?:\(0\))?|0)(?:[ .()-]{0,3}\d){9,10}\b|\d{10,}`;
