@@ -18,6 +18,11 @@ queryClient.setDefaultOptions({
 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// The cache persister is a singleton, and a dropped fake timer would block its later writes.
+afterEach(async () => {
+  if ("clock" in setTimeout) await act(() => jest.advanceTimersByTimeAsync(1));
+});
+
 beforeEach(async () => {
   jest.useRealTimers();
   apiMock.reset();

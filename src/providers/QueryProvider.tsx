@@ -1,11 +1,11 @@
 import NetInfo from "@react-native-community/netinfo";
-import { focusManager, onlineManager } from "@tanstack/react-query";
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { HttpStatusCode } from "axios";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
 
-import { persistOptions, queryClient } from "@/api/queryClient";
+import { queryClient } from "@/api/queryClient";
+import { subscribeToQueryCache } from "@/api/queryPersistence";
 import { useServices } from "@/services/services";
 
 function subscribeToConnectivity(apiUrl: string): () => void {
@@ -31,9 +31,6 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
   const { apiUrl } = useServices();
   useEffect(() => subscribeToConnectivity(apiUrl), [apiUrl]);
   useEffect(() => subscribeToAppState(), []);
-  return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      {children}
-    </PersistQueryClientProvider>
-  );
+  useEffect(() => subscribeToQueryCache(), []);
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

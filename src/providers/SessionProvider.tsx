@@ -1,4 +1,3 @@
-import { useIsRestoring } from "@tanstack/react-query";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
@@ -10,7 +9,6 @@ import { useSessionStore } from "@/stores/sessionStore";
 /** Connects the API client to the session, and renders `children` once that is restored. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const isCacheRestoring = useIsRestoring();
   const isSessionRestored = useSessionStore((state) => state.isRestored);
 
   useEffect(
@@ -23,10 +21,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
     [services],
   );
 
-  // Without a token, restoreSession clears the cache, so the cache has to be restored first.
-  useEffect(() => {
-    if (!isCacheRestoring) void restoreSession(services);
-  }, [isCacheRestoring, services]);
+  useEffect(() => void restoreSession(services), [services]);
 
   useEffect(() => {
     if (isSessionRestored) hideSplashScreen();

@@ -1,6 +1,7 @@
 import type { SignInResult } from "@/api/generated";
-import { clearQueryCache, queryClient } from "@/api/queryClient";
+import { queryClient } from "@/api/queryClient";
 import { queryKeys } from "@/api/queryKeys";
+import { clearQueryCache, restoreQueryCache } from "@/api/queryPersistence";
 import type { Services } from "@/services/services";
 
 import { clearUserData } from "./clearUserData";
@@ -10,6 +11,7 @@ export async function restoreSession(services: Services): Promise<void> {
   // Android's Keystore throws when it has lost the key; the user then signs in again.
   const sessionToken = await services.sessionTokenStorage.readToken().catch(() => null);
   if (sessionToken === null) await clearUserData(services);
+  else await restoreQueryCache();
   useSessionStore.setState({ isRestored: true, sessionToken });
 }
 

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
-import { useColors } from "@/hooks/ui/useColors";
 
 const TABS = [
   { routeName: "index", labelKey: "tabs.home", icon: "home" },
@@ -58,12 +57,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function MainTabs(): ReactElement {
-  const { page } = useColors();
   return (
-    <Tabs
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }}
-    >
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, type RefObject, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
 
+import { useFocusedInputScroll } from "@/hooks/ui/useFocusedInputScroll";
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
 
 import { OfflineBanner } from "./OfflineBanner";
@@ -19,7 +20,7 @@ interface ScreenProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   contentClassName?: string;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -31,15 +32,20 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   contentClassName,
-  scrollRef,
+  scrollRef: externalScrollRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const internalScrollRef = useRef<ScrollView>(null);
+  const scrollRef = externalScrollRef ?? internalScrollRef;
+  const contentRef = useRef<View>(null);
+  const handleScrollViewLayout = useFocusedInputScroll(scrollRef, contentRef);
   const paddingTop = edges.includes("top") ? insets.top : 0;
   const paddingBottom = edges.includes("bottom") && !footer ? insets.bottom : 0;
   const content = (
     <View
+      ref={contentRef}
       className={twMerge(
         "gap-3 px-4 pb-4 pt-2",
         isScrollable ? "grow" : "flex-1",
@@ -58,6 +64,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            onLayout={handleScrollViewLayout}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"

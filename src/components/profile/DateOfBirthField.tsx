@@ -36,6 +36,7 @@ export function DateOfBirthField({
       isInvalid: error !== undefined,
       autoComplete: `birthdate-${part}`,
       keyboardType: "number-pad",
+      returnKeyType: "done",
       selectTextOnFocus: true,
       className: "flex-1",
     };

@@ -36,13 +36,12 @@ export const more = {
     bodyInvalid: "Your message has a hidden character that we can't send. Try typing it in.",
     offline: "Connect to the internet to send this.",
     urgentTitle: "We can't give dental advice.",
-    urgentMessage: "In pain? Get urgent help.",
+    urgentMessage: "If you're in pain, open Urgent help.",
   },
   signOut: {
     action: "Sign out",
     title: "Sign out?",
-    message:
-      "Your reports and requests stay in your account. Any unfinished report is removed from this phone.",
+    message: "Your reports and requests stay in your account. An unfinished report will be lost.",
   },
   deleteAccount: {
     action: "Delete account",
