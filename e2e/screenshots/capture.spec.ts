@@ -26,7 +26,7 @@ test.beforeEach(async ({ page, signIn }) => {
   await openStoredDraft(page, await signIn(), "photos");
 });
 
-test("capture: three photos", async ({ page }) => {
+test("capture: intro and first photo", async ({ page }) => {
   await expectHeading(page, "Now for three photos");
   await captureScreen(page, "capture-intro");
 
@@ -36,8 +36,10 @@ test("capture: three photos", async ({ page }) => {
 
   await pressButton(page, "Tips for clear photos");
   await captureScreen(page, "capture-tips");
-  await pressButton(page, "Done");
+});
 
+test("capture: upper and lower photos", async ({ page }) => {
+  await pressButton(page, "Open camera");
   await takePhoto(page);
   await captureScreen(page, "capture-upper");
 

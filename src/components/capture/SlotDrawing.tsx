@@ -25,7 +25,7 @@ function SmileDrawing({ variant }: Pick<SlotDrawingProps, "variant">): ReactElem
       <Svg width="100%" height="100%" viewBox={SMILE_VIEW_BOX}>
         {variant === "guide" ? (
           <Path
-            d={SMILE_TEETH_PATH}
+            d={LIPS_PATH + SMILE_TEETH_PATH}
             fill="none"
             stroke={colors.onHero}
             strokeWidth={1.2}

@@ -3,7 +3,7 @@ export const SMILE_VIEW_BOX = "-130 -80 260 160";
 export const SMILE_ASPECT_RATIO = 260 / 160;
 
 export const LIPS_PATH =
-  "M-126 -14C-96 -38 -52 -68 -20 -64Q-8 -62 0 -57Q8 -62 20 -64C52 -68 96 -38 126 -14C108 38 62 66 0 66S-108 38 -126 -14Z";
+  "M-128 -12C-104 -44 -56 -76 -20 -73Q-8 -71 0 -66Q8 -71 20 -73C56 -76 104 -44 128 -12C110 44 64 76 0 76S-110 44 -128 -12Z";
 
 /** `[width, height]` of each visible tooth, from the midline outwards. */
 const UPPER_TOOTH_SIZES = [

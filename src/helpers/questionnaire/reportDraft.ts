@@ -1,3 +1,5 @@
+import dayjs from "dayjs";
+
 import type { Account, ReportMode } from "@/api/generated";
 import {
   type DraftPhotos,
@@ -12,8 +14,11 @@ import type { DraftAnswers } from "./answers";
 export const DRAFT_STEPS = ["questions", "photos", "processing"] as const;
 export type DraftStep = (typeof DRAFT_STEPS)[number];
 
+const DRAFT_RETENTION_DAYS = 30;
+
 /** The unfinished report, as it is stored on the phone. */
 export interface ReportDraft {
+  createdAt: string;
   mode: ReportMode;
   step: DraftStep;
   questionIndex: number;
@@ -42,6 +47,7 @@ export function getReportMode({ isMinor }: Account): ReportMode {
 
 export function createDraft(mode: ReportMode): ReportDraft {
   return {
+    createdAt: new Date().toISOString(),
     mode,
     step: "questions",
     questionIndex: 0,
@@ -50,6 +56,11 @@ export function createDraft(mode: ReportMode): ReportDraft {
     questionnaireId: null,
     reportId: null,
   };
+}
+
+/** The 30-day limit on photos also holds for the copies on the phone. */
+export function isDraftExpired({ createdAt }: ReportDraft): boolean {
+  return dayjs().diff(createdAt, "day") >= DRAFT_RETENTION_DAYS;
 }
 
 /** Returns null for a draft without an answer, which has nothing to continue. */

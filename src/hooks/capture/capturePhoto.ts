@@ -11,7 +11,7 @@ import type { Services } from "@/services/services";
 
 export const CAPTURE_TIMEOUT_MS = 10_000;
 
-type PhotoServices = Pick<Services, "photoCropper" | "photoFiles">;
+type CaptureServices = Pick<Services, "haptics" | "photoCropper" | "photoFiles">;
 
 interface CapturedPhoto {
   fileName: string;
@@ -19,7 +19,10 @@ interface CapturedPhoto {
 }
 
 /** On some Android phones takePictureAsync never settles. */
-async function takePicture({ photoFiles }: PhotoServices, camera: CameraHandle): Promise<Picture> {
+async function takePicture(
+  { photoFiles }: CaptureServices,
+  camera: CameraHandle,
+): Promise<Picture> {
   const pendingPicture = camera.takePicture();
   try {
     return await applyTimeout(pendingPicture, CAPTURE_TIMEOUT_MS);
@@ -31,7 +34,7 @@ async function takePicture({ photoFiles }: PhotoServices, camera: CameraHandle):
 }
 
 async function cropForUpload(
-  { photoCropper, photoFiles }: PhotoServices,
+  { photoCropper, photoFiles }: CaptureServices,
   picture: Picture,
 ): Promise<string> {
   const uri = await photoCropper.cropToSquare(picture, UPLOAD_FORMAT);
@@ -42,7 +45,7 @@ async function cropForUpload(
 }
 
 async function checkQuality(
-  { photoCropper, photoFiles }: PhotoServices,
+  { photoCropper, photoFiles }: CaptureServices,
   uri: string,
 ): Promise<QualityIssue | null> {
   const sampleUri = await photoCropper.cropToSquare({ uri, magnification: 1 }, SAMPLE_FORMAT);
@@ -55,11 +58,13 @@ async function checkQuality(
 
 /** Takes, crops, checks and stores one photo. No temporary file outlives the call. */
 export async function capturePhoto(
-  services: PhotoServices,
+  services: CaptureServices,
   camera: CameraHandle,
 ): Promise<CapturedPhoto> {
-  const { photoFiles } = services;
+  const { haptics, photoFiles } = services;
   const picture = await takePicture(services, camera);
+  // The user moves at this cue, so it follows the exposure and not the press.
+  haptics.playCue("capture");
   const croppedUri = await cropForUpload(services, picture).finally(() =>
     photoFiles.deleteTemporaryFile(picture.uri),
   );

@@ -42,7 +42,6 @@ export function useShutter(
   const [isTimerOn, setIsTimerOn] = useState(false);
   const capture = useMutation({
     mutationFn: () => captureSlot(services, cameraRef, slot),
-    onMutate: () => services.haptics.playCue("capture"),
     onError: onFailure,
   });
   const { remainingSeconds, startCountdown, cancelCountdown } = useCountdown(capture.mutate);

@@ -28,6 +28,7 @@ export function useQuestionnaire(questions: Question[], draft: ReportDraft): Que
   const questionIndex = clampQuestionIndex(questions, answers, draft.questionIndex);
   const question = questions[questionIndex];
   if (!question) throw new Error(`questions has no entry at questionIndex ${questionIndex}`);
+  const selectedOptions = listSelectedOptions(question, answers);
   const isLastQuestion = questionIndex === questions.length - 1;
   const nextStep =
     mode === "photo" && listUnconfirmedSlots(photos).length > 0 ? "photos" : "processing";
@@ -37,8 +38,9 @@ export function useQuestionnaire(questions: Question[], draft: ReportDraft): Que
     questionIndex,
     isLastQuestion,
     nextStep,
-    selectedOptions: listSelectedOptions(question, answers),
+    selectedOptions,
     selectOption(option) {
+      if (question.kind === "single" && selectedOptions.includes(option)) return;
       haptics.playCue("selection");
       updateDraft({
         answers: { ...answers, [question.id]: toggleOption(question, answers, option) },

@@ -4,6 +4,7 @@ import { READY_REPORT, REPORT_PATH } from "@test/newReportServer";
 import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
 import { screen, waitFor } from "@testing-library/react-native";
+import dayjs from "dayjs";
 
 import { Button } from "@/components/ui";
 import { createDraft } from "@/helpers/questionnaire/reportDraft";
@@ -33,6 +34,20 @@ it("discards the draft and its photos even when the server is unreachable", asyn
   expect(screen.queryByRole("button")).toBeNull();
   expect(services.photoFiles.deleteAllPhotos).toHaveBeenCalled();
 });
+
+it.each([
+  { ageInDays: 29, expectedCallCount: 0 },
+  { ageInDays: 30, expectedCallCount: 1 },
+])(
+  "calls deleteAllPhotos $expectedCallCount times for a draft that is $ageInDays days old",
+  async ({ ageInDays, expectedCallCount }) => {
+    setDraft(buildCompleteDraft({ createdAt: dayjs().subtract(ageInDays, "day").toISOString() }));
+
+    const { services } = await renderScreen(<DiscardButton />);
+
+    expect(services.photoFiles.deleteAllPhotos).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
 
 it("deletes a draft whose report became ready after Processing was closed", async () => {
   apiMock.onGet("/reports").reply(200, [READY_REPORT]);

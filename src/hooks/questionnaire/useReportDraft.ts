@@ -1,7 +1,11 @@
 import { useIsFocused, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { type DraftProgress, getDraftProgress } from "@/helpers/questionnaire/reportDraft";
+import {
+  type DraftProgress,
+  getDraftProgress,
+  isDraftExpired,
+} from "@/helpers/questionnaire/reportDraft";
 import { useReports } from "@/hooks/reports/useReports";
 import { useServices } from "@/services/services";
 import { deleteDraft, getDraft, useReportDraftStore } from "@/stores/reportDraftStore";
@@ -16,7 +20,7 @@ interface ReportDraftControls {
   discardDraft: () => void;
 }
 
-/** The unfinished report, for the screens outside the new-report flow. */
+/** The unfinished report, for the screens outside the flow. Deletes a finished or expired draft. */
 export function useReportDraft(): ReportDraftControls {
   const router = useRouter();
   const { photoFiles } = useServices();
@@ -28,8 +32,10 @@ export function useReportDraft(): ReportDraftControls {
   // The server finishes a report even when the user has left Processing.
   const isReportReady = reports.some((report) => report.id === draft?.reportId);
   useEffect(() => {
-    if (isReportReady && isFocused) void deleteDraft(photoFiles);
-  }, [isReportReady, isFocused, photoFiles]);
+    if (isFocused && draft && (isReportReady || isDraftExpired(draft))) {
+      void deleteDraft(photoFiles);
+    }
+  }, [draft, isReportReady, isFocused, photoFiles]);
 
   return {
     progress: draft && !isReportReady ? getDraftProgress(draft, questions.length) : null,

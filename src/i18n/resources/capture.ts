@@ -13,8 +13,8 @@ export const capture = {
   },
   tips: {
     title: "Tips for clear photos",
-    light: { title: "Find good light", description: "Face a window or a bright lamp." },
-    distance: { title: "Fill the guide", description: "Hold the phone a hand's length away." },
+    light: { title: "Find good light", description: "Face a window or a lamp." },
+    distance: { title: "Fill the guide", description: "Stay a hand's length away." },
     assistance: {
       title: "Ask someone to help",
       description: "Or use the back camera and the timer.",
