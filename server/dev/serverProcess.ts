@@ -6,7 +6,7 @@ import type { ProcessConfig } from "./runServerProcess.ts";
 import { FREE_LOOPBACK_ADDRESS } from "./standIns/startStandIns.ts";
 
 export interface ServerProcess {
-  pid: number | undefined;
+  pid: number;
   url: string;
   hasExited: () => boolean;
   /** Resolves to the exit code, or to null when `signal` terminated the process. */
@@ -26,7 +26,9 @@ export async function startServerProcess(
   const exitCode = new Promise<number | null>((resolve) => child.on("exit", resolve));
   const hasExited = (): boolean => child.exitCode !== null || child.signalCode !== null;
   await Promise.race([once(child, "message"), exitCode]);
-  if (hasExited()) throw new Error(`The server process exited at start-up with ${child.exitCode}`);
+  if (!child.pid || hasExited()) {
+    throw new Error(`The server process exited at start-up with code ${child.exitCode}`);
+  }
 
   return {
     pid: child.pid,

@@ -1,6 +1,8 @@
 import { crc32 } from "node:zlib";
+import { range } from "es-toolkit";
 import sharp from "sharp";
 import { describe, expect, it, vi } from "vitest";
+import { createLatch, waitUntil } from "../support/concurrency.ts";
 import { expectProblem } from "../support/problems.ts";
 import {
   createImage,
@@ -122,5 +124,24 @@ describe("when the photo store is full", () => {
 
     expect(await fetchReport(user, reportId)).toEqual(draft);
     expect((await uploadPhotos(user, reportId, ["lower"])).status).toBe("processing");
+  });
+});
+
+describe("when the photo store stalls", () => {
+  it("uploads leave database connections for other requests", async () => {
+    const drafts = await Promise.all(range(20).map(createDraft));
+    const writeLatch = createLatch();
+    vi.spyOn(photoStore, "writePhoto").mockImplementation(writeLatch.wait);
+    const uploads = Promise.all(
+      drafts.map(({ user, reportId }) => uploadPhoto(user, reportId, "front").expect(200)),
+    );
+    await waitUntil(() => writeLatch.wait.mock.calls.length >= 6);
+
+    await createDraft();
+    const stalledWriteCount = writeLatch.wait.mock.calls.length;
+    writeLatch.release();
+    await uploads;
+
+    expect(stalledWriteCount).toBe(6);
   });
 });

@@ -1,3 +1,4 @@
+import { Semaphore } from "es-toolkit";
 import type { Database } from "../../db/database.ts";
 import type { PhotoRow, ReportRow } from "../../db/reportTables.ts";
 import type { Dependencies } from "../../dependencies.ts";
@@ -12,19 +13,36 @@ import { advanceReport, isReportEditable } from "../reports/transitions.ts";
 
 export const PHOTO_RETENTION_MS = 30 * DAY_MS;
 
-/**
- * Commits the row before it writes the object, so the purge and account deletion find the object
- * even after a crash. A retake reuses the slot's storageKey and overwrites the object.
- */
+/** Each write holds a pooled connection, and a stalled photo store must not exhaust the pool. */
+const MAX_CONCURRENT_WRITES = 6;
+const writeSemaphore = new Semaphore(MAX_CONCURRENT_WRITES);
+
 export async function uploadPhoto(
-  { db, clock, photoStore }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   reportId: string,
   { slot, photo }: { slot: PhotoSlot; photo: Buffer },
 ): Promise<Report> {
-  await getEditableReport(db, userId, reportId);
+  await getEditableReport(dependencies.db, userId, reportId);
   const jpeg = await decodeUpload(photo);
+  await writeSemaphore.acquire();
+  try {
+    return await storePhoto(dependencies, userId, reportId, { slot, jpeg });
+  } finally {
+    writeSemaphore.release();
+  }
+}
 
+/**
+ * Commits the row before it writes the object, so the purge and account deletion find the object
+ * even after a crash. A retake reuses the slot's storageKey and overwrites the object.
+ */
+async function storePhoto(
+  { db, clock, photoStore }: Dependencies,
+  userId: string,
+  reportId: string,
+  { slot, jpeg }: { slot: PhotoSlot; jpeg: Buffer },
+): Promise<Report> {
   const { id, storageKey } = await runWithUserLock(db, userId, async (transaction) => {
     await getEditableReport(transaction, userId, reportId);
     return upsertPendingPhoto(transaction, reportId, slot, clock.now());
