@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createBooking } from "@/api/generated";
+import { buildPractice } from "@test/factories";
 
 import { captureScreen } from "../captureScreen";
 import { environment } from "../environment";
@@ -83,6 +84,12 @@ test("clinic page without data", async ({ page, signIn, expectedConsoleErrors })
   await page.goto("/practices/unknown");
   await expect(page.getByText("We can't find that practice")).toBeVisible();
   await captureScreen(page, "practice-not-found");
+
+  const json = buildPractice({ isListed: false });
+  await page.route(`${environment.apiUrl}/practices/*`, (route) => route.fulfill({ json }));
+  await page.reload();
+  await expect(page.getByText("no longer on the register")).toBeVisible();
+  await captureScreen(page, "practice-not-listed");
 
   await page.route(`${environment.apiUrl}/practices/*`, () => undefined);
   await page.reload();

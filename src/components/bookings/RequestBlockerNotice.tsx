@@ -18,6 +18,16 @@ export function RequestBlockerNotice({
   isAlert,
 }: RequestBlockerNoticeProps): ReactElement {
   const { t } = useTranslation("bookings", { keyPrefix: "blocker" });
+  if (blocker.code === "not_listed") {
+    return (
+      <Notice
+        isAlert={isAlert}
+        tone="watch"
+        title={t("notListedTitle")}
+        message={t("notListedMessage")}
+      />
+    );
+  }
   if (blocker.code === "duplicate_booking") {
     const message = t("duplicateMessage", { dateTime: formatDateTime(blocker.nextRequestAt) });
     return <Notice isAlert={isAlert} icon="clock" title={t("duplicateTitle")} message={message} />;

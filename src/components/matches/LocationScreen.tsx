@@ -64,6 +64,8 @@ export function LocationScreen(): ReactElement {
         placeholder={t(form.place ? "searchAgainPlaceholder" : "searchLabel")}
         autoFocus={!form.place && isOnline}
         autoCapitalize="words"
+        // The placeholder is clipped beyond this on a 320-point screen.
+        maxFontSizeMultiplier={1.75}
         isBusy={isFetching}
         {...fieldProps}
       />

@@ -4,15 +4,14 @@ import { View } from "react-native";
 
 import type { MatchList } from "@/api/generated";
 import { ScreenTitle } from "@/components/app";
-import { EmptyState, Notice, Text } from "@/components/ui";
+import { EmptyState, Text } from "@/components/ui";
 import { hasPriorityData } from "@/helpers/matches/priority";
 import { splitPlaceLabel } from "@/helpers/matches/splitPlaceLabel";
 import { useOpenPractice } from "@/hooks/practices/useOpenPractice";
 import { useCurrentTime } from "@/hooks/ui/useCurrentTime";
 
 import { MatchCard } from "./MatchCard";
-
-const DEFAULT_RADIUS_KM = 25;
+import { MatchNotices } from "./MatchNotices";
 
 interface MatchResultsProps {
   reportId: string;
@@ -31,7 +30,7 @@ export function MatchResults({
   const { location, priority, radiusKm, matches } = matchList;
   const place = splitPlaceLabel(location.label).name;
   const treatment = matchList.treatment?.toLowerCase() ?? "";
-  const isPriorityApplied = hasPriorityData(matchList);
+  const appliedPriority = hasPriorityData(matchList) ? priority : "distance";
 
   if (matches.length === 0) {
     return (
@@ -50,16 +49,11 @@ export function MatchResults({
         <Text variant="secondary" color="muted">
           {t("summary", {
             count: matches.length,
-            order: t(`order.${isPriorityApplied ? priority : "distance"}`, { treatment }),
+            order: t(`order.${appliedPriority}`, { treatment }),
           })}
         </Text>
       </View>
-      {radiusKm > DEFAULT_RADIUS_KM && (
-        <Notice icon="map" title={t("widenedTitle")} message={t("widenedMessage", { radiusKm })} />
-      )}
-      {!isPriorityApplied && priority !== "distance" && (
-        <Notice tone="neutral" message={t(`noPriorityData.${priority}`, { treatment })} />
-      )}
+      <MatchNotices matchList={matchList} />
       {matches.map((match) => (
         <MatchCard
           key={match.practice.id}

@@ -44,7 +44,7 @@ export function ClinicsScreen(): ReactElement {
       <ScreenTitle title={t("search.title")} />
       <SearchField
         label={t("search.label")}
-        placeholder={t("search.placeholder")}
+        placeholder={t("search.label")}
         autoCapitalize="words"
         isBusy={isFetching}
         {...fieldProps}

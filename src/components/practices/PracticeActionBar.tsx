@@ -36,6 +36,9 @@ export function PracticeActionBar({
           router.navigate({ pathname: "/practices/[id]/request", params: { id, reportId } }),
       };
     }
+    if (blocker.code === "not_listed") {
+      return { label: t("findAnother"), onPress: () => router.dismissTo("/clinics") };
+    }
     if (blocker.code === "duplicate_booking") {
       return {
         label: t("viewRequest"),

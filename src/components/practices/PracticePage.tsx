@@ -67,7 +67,7 @@ export function PracticePage({ practice, reportId }: PracticePageProps): ReactEl
           <PracticeSummary practice={practice} distanceKm={match?.distanceKm} now={now} />
           {blocker && <RequestBlockerNotice practice={practice} blocker={blocker} />}
           <PracticeLinks practice={practice} />
-          <PracticeDetails practice={practice} now={now} />
+          {practice.isListed && <PracticeDetails practice={practice} now={now} />}
         </View>
       </ScrollView>
     </Screen>

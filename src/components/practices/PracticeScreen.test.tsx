@@ -127,6 +127,16 @@ describe("primary action", () => {
     expect(screen.queryByText("Request appointment")).not.toBeOnTheScreen();
   });
 
+  it("leads to the search when the practice has left the register", async () => {
+    await renderPractice({ isListed: false, acceptsRequests: false });
+    expect(screen.getByText(/no longer on the register/)).toBeOnTheScreen();
+    expect(screen.queryByText(/NHS patients|Opening hours/)).not.toBeOnTheScreen();
+
+    await pressButton("Find another clinic");
+
+    expect(screen).toHavePathname("/clinics");
+  });
+
   it("leads to Bookings within 24 hours of a request", async () => {
     apiMock
       .onGet("/bookings")

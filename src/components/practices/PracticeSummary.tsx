@@ -45,7 +45,7 @@ export function PracticeSummary({ practice, distanceKm, now }: PracticeSummaryPr
           />
         )}
       </View>
-      <PracticePills practice={practice} now={now} />
+      {practice.isListed && <PracticePills practice={practice} now={now} />}
     </View>
   );
 }

@@ -7,11 +7,11 @@ import { IconDisc, Row, RowGroup, SectionHeading } from "@/components/ui";
 export function UnlistedDetails({ practice }: { practice: Practice }): ReactElement | null {
   const { t } = useTranslation("practices", { keyPrefix: "unlisted" });
   const details = [
-    { key: "hours", icon: "clock", isListed: practice.hours.length > 0 },
-    { key: "treatments", icon: "tooth", isListed: practice.treatments.length > 0 },
-    { key: "nhs", icon: "shieldHealth", isListed: practice.nhsAccepting !== null },
+    { key: "hours", icon: "clock", isKnown: practice.hours.length > 0 },
+    { key: "treatments", icon: "tooth", isKnown: practice.treatments.length > 0 },
+    { key: "nhs", icon: "shieldHealth", isKnown: practice.nhsAccepting !== null },
   ] as const;
-  const unlistedDetails = details.filter(({ isListed }) => !isListed);
+  const unlistedDetails = details.filter(({ isKnown }) => !isKnown);
 
   if (unlistedDetails.length === 0) return null;
   return (

@@ -1,5 +1,7 @@
 export const bookings = {
   blocker: {
+    notListedTitle: "This practice is no longer on the register.",
+    notListedMessage: "It may have closed or moved.",
     noEmailTitle: "This practice doesn't take requests through Toothnote yet.",
     noEmailWithWebsite: "You can contact them on their website.",
     noEmailWithoutWebsite: "You can drop in and ask for an appointment.",

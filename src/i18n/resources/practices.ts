@@ -2,7 +2,6 @@ export const practices = {
   search: {
     title: "Clinics",
     label: "Practice name",
-    placeholder: "Search by practice name",
     tooShort: "Type {{count}} or more characters.",
     offlineTitle: "Search is paused",
     offlineMessage: "You need a connection to search for a practice.",
@@ -23,7 +22,7 @@ export const practices = {
   distance: {
     exact: "{{km}} km",
     approximate: "about {{km}} km",
-    approximateZero: "0–1 km",
+    approximateZero: "under 1 km",
     straightLine: "{{distance}} in a straight line",
   },
   rating: {
@@ -87,6 +86,7 @@ export const practices = {
     request: "Request appointment",
     visitWebsite: "Visit their website",
     getDirections: "Get directions",
+    findAnother: "Find another clinic",
     viewRequest: "See your request",
     offlineMessage: "You need a connection to see this practice.",
     notFoundTitle: "We can't find that practice",
