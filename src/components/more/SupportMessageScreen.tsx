@@ -3,7 +3,9 @@ import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { findTextError } from "@/api/findTextError";
 import type { FeedbackKind } from "@/api/generated";
+import { FeedbackInputSchema } from "@/api/generated/schemas.gen";
 import {
   Screen,
   ScreenHeader,
@@ -12,14 +14,12 @@ import {
   UnsavedChangesGuard,
 } from "@/components/app";
 import { EmptyState, Notice, TextField } from "@/components/ui";
-import {
-  SUPPORT_MESSAGE_MAX_LENGTH,
-  validateSupportMessage,
-} from "@/helpers/more/validateSupportMessage";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useSendSupportMessage } from "@/hooks/more/useSendSupportMessage";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useGoBack } from "@/hooks/ui/useGoBack";
+
+const BODY_SCHEMA = FeedbackInputSchema.properties.body;
 
 function SupportMessageScreen({ kind }: { kind: FeedbackKind }): ReactElement {
   const { t } = useTranslation(["more", "common"]);
@@ -30,6 +30,11 @@ function SupportMessageScreen({ kind }: { kind: FeedbackKind }): ReactElement {
   const { control, handleSubmit, formState } = useForm({ defaultValues: { body: "" } });
   const header = <ScreenHeader title={t(`${kind}.title`)} />;
   useAnnouncement(sendMessage.isSuccess ? t(`${kind}.sentTitle`) : undefined);
+
+  function validateBody(body: string): string | undefined {
+    const error = findTextError(body, BODY_SCHEMA);
+    return error && t(`support.bodyErrors.${error}`, { limit: BODY_SCHEMA.maxLength });
+  }
 
   if (sendMessage.isSuccess) {
     return (
@@ -62,14 +67,14 @@ function SupportMessageScreen({ kind }: { kind: FeedbackKind }): ReactElement {
       <Controller
         control={control}
         name="body"
-        rules={{ validate: validateSupportMessage }}
+        rules={{ validate: validateBody }}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
             multiline
             label={t(`${kind}.label`)}
             placeholder={t(`${kind}.placeholder`)}
-            characterLimit={SUPPORT_MESSAGE_MAX_LENGTH}
+            characterLimit={BODY_SCHEMA.maxLength}
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}

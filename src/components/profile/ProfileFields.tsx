@@ -5,15 +5,23 @@ import { View } from "react-native";
 
 import { Card, Checkbox, Notice, TextField } from "@/components/ui";
 import { getAgeGroup } from "@/helpers/profile/dateOfBirth";
+import {
+  validateDateOfBirth,
+  validateDisplayName,
+  validateEmail,
+} from "@/helpers/profile/profileForm";
 import type { ProfileForm } from "@/hooks/account/useProfileForm";
 
 import { DateOfBirthField } from "./DateOfBirthField";
 
-export function ProfileFields({
-  form: { control, setFocus },
-}: {
+interface ProfileFieldsProps {
   form: ProfileForm;
-}): ReactElement {
+  /** Consent is required to complete a profile, and can be withdrawn afterwards. */
+  isConsentRequired?: boolean;
+}
+
+export function ProfileFields({ form, isConsentRequired }: ProfileFieldsProps): ReactElement {
+  const { control, setFocus } = form;
   const { t } = useTranslation("profile");
   const ageGroup = getAgeGroup(useWatch({ control, name: "dateOfBirth" }));
   return (
@@ -21,6 +29,7 @@ export function ProfileFields({
       <Controller
         control={control}
         name="displayName"
+        rules={{ validate: validateDisplayName }}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
@@ -40,6 +49,7 @@ export function ProfileFields({
       <Controller
         control={control}
         name="dateOfBirth"
+        rules={{ validate: validateDateOfBirth }}
         render={({ field, fieldState }) => (
           <DateOfBirthField
             ref={field.ref}
@@ -60,6 +70,7 @@ export function ProfileFields({
       <Controller
         control={control}
         name="email"
+        rules={{ validate: validateEmail }}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
@@ -79,6 +90,7 @@ export function ProfileFields({
       <Controller
         control={control}
         name="hasHealthDataConsent"
+        rules={{ required: isConsentRequired && t("errors.consentMissing") }}
         render={({ field, fieldState }) => (
           <Card className={fieldState.error ? "border-concern pt-1.5" : "py-1.5"}>
             <Checkbox

@@ -25,18 +25,21 @@ function normalizeMonth(month: string): string {
   return String(MONTH_NAMES.findIndex((name) => name.startsWith(month.toLowerCase())) + 1);
 }
 
+export function joinDateFields({ day, month, year }: DateFields): string {
+  const parts = [year.trim(), normalizeMonth(month.trim()), day.trim()];
+  return parts.map((part) => part.padStart(2, "0")).join("-");
+}
+
 export function parseDateOfBirth(
   fields: DateFields,
   today: ConfigType = dayjs(),
 ): DateOfBirthResult {
-  const day = fields.day.trim();
-  const month = normalizeMonth(fields.month.trim());
   const year = fields.year.trim();
-  if (!day || !month || !year) return { error: "dateIncomplete" };
+  if (!fields.day.trim() || !fields.month.trim() || !year) return { error: "dateIncomplete" };
   if (!/^\d{4}$/.test(year)) return { error: "yearTooShort" };
   if (Number(year) < MIN_YEAR) return { error: "dateTooEarly" };
 
-  const isoDate = `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+  const isoDate = joinDateFields(fields);
   // dayjs overflows an impossible date such as 30 February, so it fails the round trip.
   if (dayjs(isoDate).format("YYYY-MM-DD") !== isoDate) return { error: "dateImpossible" };
   if (dayjs(isoDate).isAfter(today, "day")) return { error: "dateInFuture" };

@@ -1,16 +1,15 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
-import type { Account, ProfileInput } from "@/api/generated";
-import { splitIsoDate } from "@/helpers/profile/dateOfBirth";
+import type { Account } from "@/api/generated";
 import {
-  createProfileFormSchema,
+  getFormValues,
+  getProfileInput,
   type ProfileFormValues,
-} from "@/helpers/profile/profileFormSchema";
+} from "@/helpers/profile/profileForm";
 
 import { useUpdateProfile } from "./useUpdateProfile";
 
-export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileInput>;
+export type ProfileForm = UseFormReturn<ProfileFormValues>;
 
 interface ProfileFormState {
   form: ProfileForm;
@@ -19,27 +18,12 @@ interface ProfileFormState {
   saveError: Error | null;
 }
 
-function getFormValues(account: Account): ProfileFormValues {
-  return {
-    displayName: account.displayName ?? "",
-    dateOfBirth: splitIsoDate(account.dateOfBirth),
-    email: account.email ?? "",
-    hasHealthDataConsent: account.hasHealthDataConsent,
-  };
-}
-
-/** Consent is required to complete a profile, and can be withdrawn afterwards. */
 export function useProfileForm(account: Account, onSaved?: () => void): ProfileFormState {
   const updateProfile = useUpdateProfile();
-  const form: ProfileForm = useForm({
-    defaultValues: getFormValues(account),
-    resolver: standardSchemaResolver(
-      createProfileFormSchema({ isConsentRequired: !account.isProfileComplete }),
-    ),
-  });
+  const form = useForm({ defaultValues: getFormValues(account) });
 
-  function saveProfile(profile: ProfileInput): void {
-    updateProfile.mutate(profile, {
+  function saveProfile(values: ProfileFormValues): void {
+    updateProfile.mutate(getProfileInput(values), {
       onSuccess: (savedAccount) => {
         form.reset(getFormValues(savedAccount));
         onSaved?.();

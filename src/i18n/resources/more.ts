@@ -31,9 +31,11 @@ export const more = {
   },
   support: {
     unknownEmail: "your contact email",
-    bodyMissing: "Write a few words first.",
-    bodyTooLong: "That's too long. Keep it to {{limit}} characters.",
-    bodyInvalid: "Your message has a hidden character that we can't send. Try typing it in.",
+    bodyErrors: {
+      tooShort: "Write a few words first.",
+      tooLong: "That's too long. Keep it to {{limit}} characters.",
+      invalid: "Your message has a hidden character that we can't send. Try typing it in.",
+    },
     offline: "Connect to the internet to send this.",
     urgentTitle: "We can't give dental advice.",
     urgentMessage: "If you're in pain, open Urgent help.",
