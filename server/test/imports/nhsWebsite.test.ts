@@ -94,6 +94,14 @@ describe("the join", () => {
     expect(practices.map((practice) => practice.bookingEmail)).toEqual([null, null]);
   });
 
+  it("skips an organisation that shares only a specialty with the practice", async () => {
+    const { summary } = await importNhsFiles(buildAcceptanceFile([{ name: "Reid Orthodontics" }]), {
+      cqcRows: [{ Name: "Leeds Orthodontics" }],
+    });
+
+    expect(summary).toContain("Skipped 1: no registered practice");
+  });
+
   it("is undone when the next edition drops the organisation", async () => {
     await importNhsFiles(buildDentistsFile());
 

@@ -33,7 +33,7 @@ export function parseAddressLines(fields: string[]): string[] {
     .replace(/(^|,) ?(\d{1,4}[a-z]?(?: ?[-/&] ?\d+[a-z]?)?) ?,+/gi, "$1$2 ")
     .split(",")
     .map((line) => cleanDisplayText(replacePostcodes(line).result))
-    .filter((line) => !/^(n\/?a|null|\W*)$/i.test(line));
+    .filter((line) => !/^(n\/?a|null|\p{Punctuation}*)$/iu.test(line));
   return uniqBy(lines, normalizeSearchText);
 }
 

@@ -31,6 +31,7 @@ export async function createGeocoder(
   const centroids = await db.selectFrom("postcodeCentroids").selectAll().execute();
   const postcodeByCode = new Map(postcodes.map((row) => [row.code, row]));
   const centroidByCode = new Map(centroids.map((row) => [row.code, row]));
+  const postTownNames = new Set(centroids.map((centroid) => centroid.town));
   const townsByName = await loadTownsByName(db);
 
   return ({ addressLines, postcode }) => {
@@ -46,11 +47,12 @@ export async function createGeocoder(
       (sector ?? district)?.town,
     ];
     const isApproximate = point === district;
-    // A rural district holds several towns, and its centroid can be far from the one addressed.
-    const [addressTown = point] = addressTowns;
+    // A rural district holds several towns, and its centroid can be far from the one addressed. A
+    // town with districts of its own is the post town of a wide area, and so no better a location.
+    const minorTown = addressTowns.find((town) => !postTownNames.has(town.name)) ?? point;
     const isCentroidRemote =
-      isApproximate && computeDistanceKm(addressTown, point) > MAX_CENTROID_DISTANCE_KM;
-    const { lat, lng } = isCentroidRemote ? addressTown : point;
+      isApproximate && computeDistanceKm(minorTown, point) > MAX_CENTROID_DISTANCE_KM;
+    const { lat, lng } = isCentroidRemote ? minorTown : point;
     return { lat, lng, isApproximate, towns: townNames.filter((name) => name !== undefined) };
   };
 }

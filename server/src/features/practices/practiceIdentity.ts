@@ -25,6 +25,7 @@ const SPECIALTY_PATTERNS = [
   /community|specialcare|nhs.*trust/,
 ];
 
+const SERVICE_PATTERN = /^(orthodont\w*|implant|cosmetic|specialist)$/;
 const ROOM_PATTERN = /\b(units?|flat|suites?|rooms?|level|floor|office) [\d &/-]+[a-z]?\b/gi;
 
 export function buildIdentity(name: string, addressLines: string[]): PracticeIdentity {
@@ -34,7 +35,9 @@ export function buildIdentity(name: string, addressLines: string[]): PracticeIde
   const streetAddress = lines.join(", ").replace(ROOM_PATTERN, "").toLowerCase();
   return {
     nameKey,
-    distinctiveWords: nameWords.filter((word) => !isGenericWord(word)),
+    distinctiveWords: nameWords.filter(
+      (word) => !isGenericWord(word) && !SERVICE_PATTERN.test(word),
+    ),
     specialties: SPECIALTY_PATTERNS.filter((pattern) => pattern.test(nameKey)).map(String),
     addressWords: splitStemmedWords(lines.join(" ")),
     firstLineKey: lines.length > 1 ? splitStemmedWords(lines[0] ?? "").join("") : "",

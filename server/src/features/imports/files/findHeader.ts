@@ -11,14 +11,16 @@ export interface TableFormat<Column extends string = string> {
   /** The accepted headings of each column. Letter case, spaces and punctuation are ignored. */
   columns: Record<Column, string[]>;
   optionalColumns?: readonly NoInfer<Column>[];
-  /** For a hand-written file, in which an unknown heading is likely a misspelt optional one. */
-  rejectsUnknownColumns?: boolean;
+  /** An unknown heading that matches is rejected, as a misspelling of an optional column's. */
+  reservedHeadingPattern?: RegExp;
 }
 
 export interface Header<Format extends TableFormat = TableFormat> {
   format: Format;
   lineNumber: number;
   delimiter: string;
+  /** "\n" also covers CRLF and mixed line ends, because cells are trimmed. */
+  newline: "\n" | "\r";
   headings: string[];
   /** The column that each heading names, or undefined for a heading that `format` does not read. */
   columns: (string | undefined)[];
@@ -30,7 +32,9 @@ export async function findHeader<Format extends TableFormat>(
   path: string,
   formats: Format[],
 ): Promise<Header<Format>> {
-  const lines = await readFirstLines(path, formats[0]?.encoding ?? "utf-8");
+  const text = await readFileStart(path, formats[0]?.encoding ?? "utf-8");
+  const newline = text.includes("\n") ? "\n" : "\r";
+  const lines = text.split(newline);
   const candidates = lines.flatMap((line, index) =>
     formats.flatMap((format) =>
       DELIMITERS.map((delimiter) => parseHeader(format, line, index + 1, delimiter)),
@@ -39,7 +43,7 @@ export async function findHeader<Format extends TableFormat>(
   const header = minBy(candidates, ({ missingColumns, columns }) =>
     columns.some(Boolean) ? missingColumns.length : Number.MAX_SAFE_INTEGER,
   );
-  if (!header || lines.join("").trim() === "") throw new Error(`${path} is empty`);
+  if (!header || text.trim() === "") throw new Error(`${path} is empty`);
 
   if (header.missingColumns.length > 0) {
     const descriptions = formats.map((format) => format.description).join(" or ");
@@ -47,16 +51,16 @@ export async function findHeader<Format extends TableFormat>(
     throw new Error(`${path} is not ${descriptions}: missing columns "${headings.join('", "')}"`);
   }
   assertUnambiguousColumns(path, header);
-  return header;
+  return { ...header, newline };
 }
 
-async function readFirstLines(path: string, encoding: TextEncoding): Promise<string[]> {
+async function readFileStart(path: string, encoding: TextEncoding): Promise<string> {
   let text = "";
   for await (const chunk of readText(path, encoding)) {
     text += chunk;
     if (text.length >= MAX_HEADER_OFFSET) break;
   }
-  return text.slice(0, MAX_HEADER_OFFSET).split(/\r\n|\r|\n/);
+  return text.slice(0, MAX_HEADER_OFFSET);
 }
 
 function parseHeader<Format extends TableFormat>(
@@ -64,7 +68,7 @@ function parseHeader<Format extends TableFormat>(
   line: string,
   lineNumber: number,
   delimiter: string,
-): Header<Format> {
+): Omit<Header<Format>, "newline"> {
   const headings = dropRightWhile(line.split(delimiter), (cell) => normalizeHeading(cell) === "");
   const columnByHeading = new Map(
     Object.entries(format.columns).flatMap(([column, acceptedHeadings]) =>
@@ -78,13 +82,16 @@ function parseHeader<Format extends TableFormat>(
   return { format, lineNumber, delimiter, headings, columns, missingColumns };
 }
 
-function assertUnambiguousColumns(path: string, { format, headings, columns }: Header): void {
+function assertUnambiguousColumns(
+  path: string,
+  { format, headings, columns }: Omit<Header, "newline">,
+): void {
   for (const [index, heading] of headings.entries()) {
     const column = columns[index];
     if (column && columns.indexOf(column) < index) {
       throw new Error(`${path} has the column ${heading.trim()} twice`);
     }
-    if (!column && format.rejectsUnknownColumns && normalizeHeading(heading) !== "") {
+    if (!column && format.reservedHeadingPattern?.test(heading)) {
       const expected = Object.values(format.columns).map(([firstHeading]) => firstHeading);
       throw new Error(
         `${path} has the unknown column ${heading.trim()}; expected ${expected.join(", ")}`,

@@ -25,7 +25,7 @@ export function parsePostcode(text: string): string | undefined {
 
 /** Accepts a decimal point or a decimal comma, and no thousands separator. */
 export function parseDecimal(text: string): number | undefined {
-  const value = Number(text.replace(",", "."));
+  const value = Number(text.replace(",", ".").replace("−", "-"));
   return text !== "" && Number.isFinite(value) ? value : undefined;
 }
 

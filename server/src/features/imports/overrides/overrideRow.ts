@@ -7,7 +7,7 @@ import type { TableFormat } from "../files/findHeader.ts";
 import { parseBoolean, parseDecimal, parseEmail } from "../files/parseFields.ts";
 import { parseWeeklyHours } from "./parseWeeklyHours.ts";
 
-/** Each column but the first and the last two is named as the PracticeDetails property it sets. */
+/** Each column but the first and the last is named as the PracticeDetails property it sets. */
 const COLUMNS = {
   practiceId: ["practice_id", "id"],
   bookingEmail: ["booking_email", "email"],
@@ -18,7 +18,6 @@ const COLUMNS = {
   googleRating: ["google_rating"],
   ratingCount: ["rating_count"],
   nhsConfirmedOn: ["nhs_confirmed_on"],
-  notes: ["notes"],
 };
 
 export type OverrideColumn = keyof typeof COLUMNS;
@@ -27,7 +26,7 @@ export const OVERRIDES_FORMAT: TableFormat<OverrideColumn> = {
   description: "a practice overrides file",
   columns: COLUMNS,
   optionalColumns: Object.keys(COLUMNS).slice(1) as OverrideColumn[],
-  rejectsUnknownColumns: true,
+  reservedHeadingPattern: /book|mail|hour|treat|accept|adult|child|confirm|google|rating/i,
 };
 
 /** An empty cell parses to undefined (no override), and "none" to null (no value). */
