@@ -19,8 +19,4 @@ export default {
   },
   web: { output: "single", lang: "en-GB" },
   experiments: { typedRoutes: false },
-  extra: {
-    serverPort: Number(process.env.PORT ?? 4000),
-    mapsStaticKey: process.env.MAPS_STATIC_KEY,
-  },
 } satisfies ExpoConfig;

@@ -16,6 +16,7 @@ svg text {
 }
 
 /* Tailwind's reset overrides placeholderTextColor. */
+body [dir="auto"]:placeholder-shown,
 body [dir="auto"]::placeholder {
   color: var(--color-muted);
 }

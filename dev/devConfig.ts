@@ -18,10 +18,10 @@ function getServerHost(): string {
 function getServerPort(): number {
   // Playwright sets this key, so that one export serves runs on any port.
   const portOverride = isBrowserPreview ? localStorage.getItem("dev.serverPort") : null;
-  return Number(portOverride ?? Constants.expoConfig?.extra?.serverPort);
+  return Number(portOverride ?? process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000);
 }
 
-const mapsStaticKey: string = Constants.expoConfig?.extra?.mapsStaticKey ?? "";
+const mapsStaticKey = process.env.EXPO_PUBLIC_MAPS_STATIC_KEY ?? "";
 
 /** The origin of the server's stand-ins: identity provider, mail inbox and map image. */
 export const standInUrl = `http://${getServerHost()}:${getServerPort() + 1}`;

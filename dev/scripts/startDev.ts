@@ -13,7 +13,7 @@ function isPortAvailable(port: string): Promise<boolean> {
   return new Promise((resolve) => {
     const server = createServer();
     server.once("error", () => resolve(false));
-    server.listen(Number(port), "localhost", () => server.close(() => resolve(true)));
+    server.listen(Number(port), "127.0.0.1", () => server.close(() => resolve(true)));
   });
 }
 
@@ -38,8 +38,13 @@ async function startDev(): Promise<void> {
       },
       {
         command: `wait-on tcp:127.0.0.1:${serverPort} && expo start dev --go --port ${appPort} --host ${isLan ? "lan" : "localhost"}`,
-        // Expo otherwise contacts its API and downloads React Native DevTools on start.
-        env: { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+        env: {
+          EXPO_PUBLIC_SERVER_PORT: serverPort,
+          EXPO_PUBLIC_MAPS_STATIC_KEY: process.env.MAPS_STATIC_KEY,
+          // Expo otherwise contacts its API and downloads React Native DevTools on start.
+          EXPO_OFFLINE: "1",
+          EXPO_UNSTABLE_HEADLESS: "1",
+        },
       },
     ],
     { raw: true, killOthersOn: ["success", "failure"], successCondition: "first" },

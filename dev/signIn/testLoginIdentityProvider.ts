@@ -19,7 +19,7 @@ interface TestLoginPrompt {
   resolveLogin?: (login: TestLogin | null) => void;
 }
 
-const standInClient = createHttpClient({ baseURL: standInUrl, timeout: 10_000 });
+const standInClient = createHttpClient({ baseURL: standInUrl });
 
 export const useTestLoginPrompt = create<TestLoginPrompt>(() => ({ provider: "apple" }));
 

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import { captureScreen } from "../captureScreen";
 import { environment } from "../environment";
@@ -21,11 +21,13 @@ test("welcome", async ({ page, expectedConsoleErrors }) => {
   await expect(firstLogin).toBeVisible();
   await captureScreen(page, "welcome-test-logins");
 
-  await page.route(`${environment.apiUrl}/auth/apple`, async (route) => {
-    await captureScreen(page, "welcome-signing-in");
-    await route.fulfill({ status: 401, json: { code: "invalid_id_token" } });
+  const tokenRoute = new Promise<Route>((resolve) => {
+    void page.route(`${environment.standInUrl}/id-tokens`, resolve);
   });
   await firstLogin.click();
+  await captureScreen(page, "welcome-signing-in");
+
+  await (await tokenRoute).fulfill({ json: { idToken: "invalid", nonce: "invalid" } });
   await expect(page.getByText("We couldn't sign you in.")).toBeVisible();
   await captureScreen(page, "welcome-refused");
 

@@ -1,12 +1,17 @@
 import { type ReactElement, type Ref, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextInput, View } from "react-native";
+import { Platform, type TextInput, View } from "react-native";
 
 import { FieldError, Text, TextField } from "@/components/ui";
 import type { TextFieldProps } from "@/components/ui/TextField";
 import type { DateFields } from "@/helpers/profile/dateOfBirth";
 
 const TWO_DIGIT_PATTERN = /^\d{2}$/;
+const IOS_CONTENT_TYPES = {
+  day: "birthdateDay",
+  month: "birthdateMonth",
+  year: "birthdateYear",
+} as const;
 
 interface DateOfBirthFieldProps {
   value: DateFields;
@@ -34,11 +39,11 @@ export function DateOfBirthField({
       placeholder: t(`dateOfBirth.${part}`),
       value: value[part],
       isInvalid: error !== undefined,
-      autoComplete: `birthdate-${part}`,
+      autoComplete: Platform.OS === "android" ? `birthdate-${part}` : undefined,
+      textContentType: IOS_CONTENT_TYPES[part],
       keyboardType: "number-pad",
       returnKeyType: "done",
-      selectTextOnFocus: true,
-      className: "flex-1",
+      className: part === "year" ? "flex-[1.3]" : "flex-1",
     };
   }
 
@@ -53,7 +58,7 @@ export function DateOfBirthField({
           ref={ref}
           onChangeText={(day) => {
             onChange({ ...value, day });
-            if (TWO_DIGIT_PATTERN.test(day)) monthRef.current?.focus();
+            if (TWO_DIGIT_PATTERN.test(day) && value.month === "") monthRef.current?.focus();
           }}
         />
         <TextField
@@ -61,7 +66,7 @@ export function DateOfBirthField({
           ref={monthRef}
           onChangeText={(month) => {
             onChange({ ...value, month });
-            if (TWO_DIGIT_PATTERN.test(month)) yearRef.current?.focus();
+            if (TWO_DIGIT_PATTERN.test(month) && value.year === "") yearRef.current?.focus();
           }}
         />
         <TextField

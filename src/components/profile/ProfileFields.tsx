@@ -21,7 +21,7 @@ interface ProfileFieldsProps {
 }
 
 export function ProfileFields({ form, isConsentRequired }: ProfileFieldsProps): ReactElement {
-  const { control, setFocus } = form;
+  const { control, setFocus, setValue } = form;
   const { t } = useTranslation("profile");
   const ageGroup = getAgeGroup(useWatch({ control, name: "dateOfBirth" }));
   return (
@@ -54,7 +54,11 @@ export function ProfileFields({ form, isConsentRequired }: ProfileFieldsProps): 
           <DateOfBirthField
             ref={field.ref}
             value={field.value}
-            onChange={field.onChange}
+            onChange={(fields) => {
+              field.onChange(fields);
+              // Each age group has its own consent statement.
+              if (getAgeGroup(fields) !== ageGroup) setValue("hasHealthDataConsent", false);
+            }}
             error={fieldState.error?.message}
           />
         )}

@@ -82,6 +82,14 @@ it("asks for a parent's or guardian's consent under 13", async () => {
   expect(await screen.findByRole("checkbox", { name: /parent or guardian/ })).toBeOnTheScreen();
 });
 
+it("unticks consent when the date of birth changes its wording", async () => {
+  await userEvent.press(screen.getByRole("checkbox"));
+
+  fillFields({ Year: String(new Date().getFullYear() - 10) });
+
+  expect(await screen.findByRole("checkbox")).not.toBeChecked();
+});
+
 it("sends one request for a double press", async () => {
   apiMock.onPut("/account/profile").reply(replyNever);
 

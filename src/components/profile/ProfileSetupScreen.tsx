@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
+import { type ScrollView, View } from "react-native";
 
 import type { Account } from "@/api/generated";
 import { Screen, ScreenTitle, SubmitBar } from "@/components/app";
+import { Logo } from "@/components/app/Logo";
 import { Button } from "@/components/ui";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useProfileForm } from "@/hooks/account/useProfileForm";
@@ -37,8 +38,15 @@ function ProfileSetupForm({ account }: { account: Account }): ReactElement {
         />
       }
     >
-      <ScreenTitle title={t("setup.title")} description={t("setup.description")} className="pb-2" />
-      <ProfileFields form={form} />
+      <View className="pt-2">
+        <Logo size={48} />
+      </View>
+      <ScreenTitle
+        title={t("setup.title")}
+        description={t("setup.description")}
+        className="pb-2 pt-0"
+      />
+      <ProfileFields form={form} isConsentRequired />
       <Button label={t("setup.switchAccount")} variant="ghost" size="compact" onPress={signOut} />
     </Screen>
   );

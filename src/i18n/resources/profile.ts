@@ -2,7 +2,8 @@ export const profile = {
   title: "Profile",
   setup: {
     title: "About you",
-    description: "A clinic only sees your details if you send it a request.",
+    description:
+      "Three details and you can start. A clinic only hears about you if you send it a request.",
     switchAccount: "Use a different account",
   },
   signedInWith: { apple: "Signed in with Apple", google: "Signed in with Google" },
