@@ -79,6 +79,10 @@ for (const [name, path] of [
   ["report", "/reports/1"],
 ] as const) {
   test(`${name}: loading`, async ({ page }) => {
+    // Without its timeout, the request stays pending however long the capture takes.
+    await page.addInitScript(
+      'Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set() {} })',
+    );
     await page.route(`${environment.apiUrl}/reports`, () => {});
     await page.goto(path);
     await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();

@@ -2,12 +2,11 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Account, ReadyReport } from "@/api/generated";
-import { QueryState, Screen, ScreenTitle } from "@/components/app";
-import { IconDisc, Row, RowGroup, Skeleton } from "@/components/ui";
+import type { Account } from "@/api/generated";
+import { Screen, ScreenTitle } from "@/components/app";
+import { IconDisc, Row, RowGroup } from "@/components/ui";
 import { formatWeekdayAndDate } from "@/helpers/dates/formatDate";
 import { getGreetingName } from "@/helpers/home/greetingName";
-import { getScoreChange } from "@/helpers/reports/scoreChange";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useBookings } from "@/hooks/bookings/useBookings";
 import { useReportDraft } from "@/hooks/questionnaire/useReportDraft";
@@ -16,16 +15,7 @@ import { useCurrentTime } from "@/hooks/ui/useCurrentTime";
 
 import { AllowanceCard } from "./AllowanceCard";
 import { DraftCard } from "./DraftCard";
-import { HowItWorks } from "./HowItWorks";
-import { LatestReportCard } from "./LatestReportCard";
-import { SummaryTiles } from "./SummaryTiles";
-
-const REPORTS_SKELETON = (
-  <>
-    <Skeleton className="h-32" />
-    <Skeleton />
-  </>
-);
+import { ReportsOverview } from "./ReportsOverview";
 
 function HomeHeader({ account: { displayName, allowance } }: { account: Account }): ReactElement {
   const { t } = useTranslation("home");
@@ -55,33 +45,16 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation("home");
   const router = useRouter();
   const { data: account, refetch: refetchAccount } = useAccount();
-  const { data: bookings, refetch: refetchBookings } = useBookings();
-  const reportsQuery = useReports();
-
-  function renderReports(reports: ReadyReport[]): ReactElement {
-    const [latestReport] = reports;
-    if (!latestReport) return <HowItWorks isMinor={account?.isMinor ?? false} />;
-    return (
-      <>
-        <LatestReportCard report={latestReport} />
-        <SummaryTiles
-          scoreChange={getScoreChange(latestReport, reports)}
-          reportCount={reports.length}
-          sentRequestCount={bookings?.filter(({ status }) => status === "sent").length}
-        />
-      </>
-    );
-  }
+  const { refetch: refetchBookings } = useBookings();
+  const { refetch: refetchReports } = useReports();
 
   return (
     <Screen
       edges={["top"]}
-      onRefresh={() => Promise.all([refetchAccount(), reportsQuery.refetch(), refetchBookings()])}
+      onRefresh={() => Promise.all([refetchAccount(), refetchReports(), refetchBookings()])}
     >
       {account && <HomeHeader account={account} />}
-      <QueryState query={reportsQuery} skeleton={REPORTS_SKELETON}>
-        {renderReports}
-      </QueryState>
+      <ReportsOverview isMinor={account?.isMinor ?? false} />
       <RowGroup>
         <Row
           leading={<IconDisc icon="emergency" tone="concern" />}

@@ -45,7 +45,7 @@ it("disables Start report and gives the reason while offline", async () => {
   await renderReports([]);
 
   expect(screen.getByRole("button", { name: "Start report" })).toBeDisabled();
-  expect(screen.getByText("Connect to the internet to start your first one.")).toBeOnTheScreen();
+  expect(screen.getByText("Connect to the internet to start one.")).toBeOnTheScreen();
 });
 
 it("lists reports newest first", async () => {
@@ -83,6 +83,7 @@ describe("score chart", () => {
     await renderReports([{}]);
 
     expect(screen.queryByText("Your score over time")).not.toBeOnTheScreen();
+    expect(screen.getByText(/^After your next report/)).toBeOnTheScreen();
   });
 
   it("reads out two reports' scores, oldest first", async () => {

@@ -4,7 +4,7 @@ import { FlatList, type ListRenderItemInfo, View } from "react-native";
 
 import type { ReadyReport } from "@/api/generated";
 import { QueryState, Screen, ScreenTitle } from "@/components/app";
-import { Card, EmptyState, Text } from "@/components/ui";
+import { Card, EmptyState, Notice, Text } from "@/components/ui";
 import { useIsOnline } from "@/hooks/network/useIsOnline";
 import { useReports } from "@/hooks/reports/useReports";
 import { useRefreshControl } from "@/hooks/ui/useRefreshControl";
@@ -48,6 +48,7 @@ function renderReport({ item }: ListRenderItemInfo<ReadyReport>): ReactElement {
 }
 
 export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation("reports");
   const query = useReports();
   const refreshControl = useRefreshControl(query.refetch);
   return (
@@ -59,6 +60,11 @@ export function ReportsScreen(): ReactElement {
         refreshControl={refreshControl}
         contentContainerClassName="grow gap-3 px-4 pb-4 pt-2"
         ListHeaderComponent={<ListHeader reports={query.data ?? []} />}
+        ListFooterComponent={
+          query.data?.length === 1 ? (
+            <Notice tone="neutral" icon="chart" message={t("chart.pending")} />
+          ) : null
+        }
         ListEmptyComponent={<QueryState query={query}>{() => <NoReports />}</QueryState>}
       />
     </Screen>

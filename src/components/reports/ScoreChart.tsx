@@ -29,7 +29,7 @@ import { TONES } from "@/tokens/tones";
 
 const GRID_LINE_YS = [0, 50, 100].map(getScoreY);
 
-function Marker({ point: { report, x, y } }: { point: ChartPoint }): ReactElement {
+function Marker({ point: { report, x, y, labelY } }: { point: ChartPoint }): ReactElement {
   const colors = useColors();
   const fill = colors[TONES[TIMEFRAME_TONES[report.visitTimeframe]].graphic];
   return (
@@ -37,7 +37,7 @@ function Marker({ point: { report, x, y } }: { point: ChartPoint }): ReactElemen
       <Circle cx={x} cy={y} r={6} fill={fill} stroke={colors.card} strokeWidth={2.5} />
       <SvgText
         x={x}
-        y={y - 12}
+        y={labelY}
         fill={colors.foreground}
         fontSize={13}
         fontWeight="700"
@@ -112,7 +112,7 @@ export function ScoreChart({ reports }: { reports: ReadyReport[] }): ReactElemen
         <MonthLabels points={points} />
       </View>
       {segments.length < points.length - 1 && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" className="mt-2">
           {t("chart.gapNote")}
         </Text>
       )}

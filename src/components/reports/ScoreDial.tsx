@@ -22,7 +22,7 @@ const START_DEGREES = 225;
 const HEIGHT_RATIO = 0.88;
 
 const SIZES = {
-  small: { diameter: 60, strokeWidth: 6, scoreClassName: "text-xl" },
+  small: { diameter: 56, strokeWidth: 6, scoreClassName: "text-base" },
   medium: { diameter: 72, strokeWidth: 7, scoreClassName: "text-xl" },
   large: { diameter: 172, strokeWidth: 14, scoreClassName: "text-6xl tracking-[-2px]" },
 };

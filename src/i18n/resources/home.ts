@@ -48,6 +48,7 @@ export const home = {
     report: { title: "Get your report", description: "A score, a tooth map and questions to ask" },
     clinic: { title: "Take it to any dentist", description: "We can help you find one nearby" },
   },
+  reportsError: "We couldn't load your reports.",
   latestReport: "Latest report",
   tiles: {
     scoreChange: "Since {{month}}",

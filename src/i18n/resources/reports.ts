@@ -47,7 +47,7 @@ export const reports = {
       "Your answers mention severe pain, swelling, bleeding or an injury. Don't wait for a clinic to reply by email.",
     action: "Urgent help",
   },
-  olderReport: { title: "This is an older report.", message: "Open your latest one." },
+  olderReport: { title: "This is an older report.", message: "See your latest." },
   disclaimer: {
     title: "Guidance, not a diagnosis.",
     photo:
@@ -121,11 +121,12 @@ export const reports = {
     title: "Reports",
     emptyTitle: "No reports yet",
     emptyMessage: "Your first one takes about 3 minutes. Every report you make is kept here.",
-    emptyOfflineMessage: "Connect to the internet to start your first one.",
+    emptyOfflineMessage: "Connect to the internet to start one.",
   },
   chart: {
     title: "Your score over time",
     label: "Chart of your scores: {{scores}}",
+    pending: "After your next report, you'll see a chart of your score over time here.",
     score: "{{score}} on {{date}}",
     gapNote: "Scores made in different ways can't be compared, so the line has a gap.",
   },
