@@ -1,13 +1,17 @@
 import assert from "node:assert/strict";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database, Tables } from "../../db/database.ts";
 import type { ReportRow } from "../../db/reportTables.ts";
 import { ProblemError } from "../../http/problem.ts";
-import { listStoredPhotos } from "../photos/queries.ts";
+import type { PhotoSlot } from "../analysis/photoAnalysis.ts";
 import type { LabelledAnswer } from "../questionnaires/schemas.ts";
 import type { ReadyReport, Report, ReportBase, ReportFailure } from "./schemas.ts";
 
 export type ReportWithAnswers = ReportRow & { answers: LabelledAnswer[] };
+
+const UPLOADED_SLOTS = sql<PhotoSlot[]>`ARRAY(
+  SELECT slot FROM photos WHERE report_id = reports.id AND is_stored ORDER BY slot
+)`;
 
 export function selectReports(
   db: Database,
@@ -19,30 +23,25 @@ export function selectReports(
     .select("questionnaires.answers");
 }
 
-/** Throws 404 for another user's report, as for an unknown id. */
-export async function getReportRow(
-  db: Database,
-  userId: string,
-  reportId: string,
-): Promise<ReportWithAnswers> {
-  const row = await selectReports(db)
-    .where("reports.id", "=", reportId)
-    .where("reports.userId", "=", userId)
-    .executeTakeFirst();
-  if (!row) throw new ProblemError("not_found", `Report ${reportId} does not exist`);
-  return row;
+export function getReportRow(db: Database, userId: string, reportId: string): Promise<ReportRow> {
+  return db
+    .selectFrom("reports")
+    .selectAll()
+    .where("id", "=", reportId)
+    .where("userId", "=", userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError(reportId));
 }
 
+/** Uses one query, because the app polls this five times a second during processing. */
 export async function getReport(db: Database, userId: string, reportId: string): Promise<Report> {
-  const row = await getReportRow(db, userId, reportId);
+  const row = await selectReports(db)
+    .select(UPLOADED_SLOTS.as("uploadedSlots"))
+    .where("reports.id", "=", reportId)
+    .where("reports.userId", "=", userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError(reportId));
   if (row.status === "ready") return toReadyReport(row);
-  const photos = await listStoredPhotos(db, reportId);
-  return {
-    ...toReportBase(row),
-    status: row.status,
-    uploadedSlots: photos.map((photo) => photo.slot),
-    failure: toReportFailure(row),
-  };
+  const { status, uploadedSlots } = row;
+  return { ...toReportBase(row), status, uploadedSlots, failure: toReportFailure(row) };
 }
 
 export async function getReadyReport(
@@ -50,11 +49,24 @@ export async function getReadyReport(
   userId: string,
   reportId: string,
 ): Promise<ReadyReport> {
-  const row = await getReportRow(db, userId, reportId);
-  if (row.status !== "ready") {
-    throw new ProblemError("report_not_ready", `Report ${reportId} has status "${row.status}"`);
-  }
-  return toReadyReport(row);
+  const report = await getReport(db, userId, reportId);
+  if (report.status !== "ready") throw createNotReadyError(report);
+  return report;
+}
+
+/** Throws as getReadyReport does, without reading the report's content and answers. */
+export async function assertReportReady(
+  db: Database,
+  userId: string,
+  reportId: string,
+): Promise<void> {
+  const report = await db
+    .selectFrom("reports")
+    .select(["id", "status"])
+    .where("id", "=", reportId)
+    .where("userId", "=", userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError(reportId));
+  if (report.status !== "ready") throw createNotReadyError(report);
 }
 
 export async function listReadyReports(db: Database, userId: string): Promise<ReadyReport[]> {
@@ -64,6 +76,15 @@ export async function listReadyReports(db: Database, userId: string): Promise<Re
     .orderBy("periodMonth", "desc")
     .execute();
   return rows.map(toReadyReport);
+}
+
+/** Another user's report gives the same error as an unknown id. */
+function createNotFoundError(reportId: string): ProblemError {
+  return new ProblemError("not_found", `Report ${reportId} does not exist`);
+}
+
+function createNotReadyError({ id, status }: Pick<ReportRow, "id" | "status">): ProblemError {
+  return new ProblemError("report_not_ready", `Report ${id} has status "${status}"`);
 }
 
 function toReportBase({ id, questionnaireId, mode, createdAt }: ReportRow): ReportBase {
