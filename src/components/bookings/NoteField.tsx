@@ -1,39 +1,29 @@
-import { type ReactElement, type RefObject, useEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
+import { findTextError } from "@/api/findTextError";
+import { BookingInputSchema } from "@/api/generated/schemas.gen";
 import { Chip, SectionHeading, TextField } from "@/components/ui";
-import { NOTE_MAX_LENGTH } from "@/helpers/bookings/requestFormSchema";
 import { toggleSentence } from "@/helpers/bookings/toggleSentence";
 import type { RequestFormControl } from "@/hooks/bookings/useRequestForm";
 
+const NOTE_SCHEMA = BookingInputSchema.properties.note;
+const NOTE_RULES = { validate: (note: string) => findTextError(note, NOTE_SCHEMA) };
 const PHRASE_KEYS = ["mornings", "afternoons", "evenings", "weekends", "soonest"] as const;
 
-interface NoteFieldProps {
-  control: RequestFormControl;
-  scrollRef: RefObject<ScrollView | null>;
-}
-
-/** The note with its quick phrases. It must be a direct child of Screen, which `scrollRef` scrolls. */
-export function NoteField({ control, scrollRef }: NoteFieldProps): ReactElement {
+/** The note with its quick phrases. */
+export function NoteField({ control }: { control: RequestFormControl }): ReactElement {
   const { t } = useTranslation("bookings", { keyPrefix: "form" });
   const {
     field: { value: note, onChange, onBlur, ref },
     fieldState,
-  } = useController({ control, name: "note" });
-  const inputOffsetRef = useRef(0);
-
-  // The system keeps at most the caret above the keyboard, not the whole input and its counter.
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
-      scrollRef.current?.scrollTo({ y: inputOffsetRef.current });
-    });
-    return () => subscription.remove();
-  }, [scrollRef]);
+  } = useController({ control, name: "note", rules: NOTE_RULES });
 
   function getErrorText(): string | undefined {
-    if (note.length > NOTE_MAX_LENGTH) return t("noteTooLong", { count: NOTE_MAX_LENGTH });
+    if (note.length > NOTE_SCHEMA.maxLength)
+      return t("noteTooLong", { count: NOTE_SCHEMA.maxLength });
     return fieldState.error && t("noteInvalid");
   }
 
@@ -59,24 +49,19 @@ export function NoteField({ control, scrollRef }: NoteFieldProps): ReactElement 
           );
         })}
       </ScrollView>
-      <View
-        onLayout={({ nativeEvent }) => (inputOffsetRef.current = nativeEvent.layout.y)}
-        className="-mt-2 pt-2"
-      >
-        <TextField
-          ref={ref}
-          multiline
-          isLabelHidden
-          label={t("noteLabel")}
-          placeholder={t("notePlaceholder")}
-          hint={t("noteHint")}
-          characterLimit={NOTE_MAX_LENGTH}
-          error={getErrorText()}
-          value={note}
-          onChangeText={onChange}
-          onBlur={onBlur}
-        />
-      </View>
+      <TextField
+        ref={ref}
+        multiline
+        isLabelHidden
+        label={t("noteLabel")}
+        placeholder={t("notePlaceholder")}
+        hint={t("noteHint")}
+        characterLimit={NOTE_SCHEMA.maxLength}
+        error={getErrorText()}
+        value={note}
+        onChangeText={onChange}
+        onBlur={onBlur}
+      />
     </>
   );
 }

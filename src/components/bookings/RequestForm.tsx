@@ -65,11 +65,12 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
           description={email ? t("repliesTo", { email }) : undefined}
         />
       </RowGroup>
-      <NoteField control={control} scrollRef={scrollRef} />
+      <NoteField control={control} />
       <EmailContentOptions practiceName={practice.name} form={form} />
       <Controller
         control={control}
         name="hasConsent"
+        rules={{ required: true }}
         render={({ field, fieldState }) => (
           <Checkbox
             label={t(draft.includeSummary ? "consentWithSummary" : "consent", {

@@ -3,10 +3,9 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { toJSONSchema } from "zod/mini";
 
 import type { Place, Priority, Treatment } from "@/api/generated";
-import { zSearchPlacesQuery } from "@/api/generated/zod.gen";
+import { PlaceSearchTextSchema } from "@/api/generated/schemas.gen";
 import { queryKeys } from "@/api/queryKeys";
 import { Screen, ScreenHeader, ScreenTitle } from "@/components/app";
 import { SearchHint } from "@/components/search/SearchHint";
@@ -21,14 +20,13 @@ import { PlaceSuggestions } from "./PlaceSuggestions";
 import { PriorityChooser } from "./PriorityChooser";
 import { TreatmentSheet } from "./TreatmentSheet";
 
-const QUERY_LIMITS = toJSONSchema(zSearchPlacesQuery.shape.q);
-
 export function LocationScreen(): ReactElement {
   const { t } = useTranslation("matches", { keyPrefix: "location" });
   const { id: reportId } = useLocalSearchParams<{ id: string }>();
   const isOnline = useIsOnline();
   const form = useMatchCriteriaForm(reportId);
-  const { searchText, status, minLength, clearText, fieldProps } = useSearchInput(QUERY_LIMITS);
+  const { searchText, status, minLength, clearText, fieldProps } =
+    useSearchInput(PlaceSearchTextSchema);
   const isFetching = useIsFetching({ queryKey: queryKeys.places(searchText) }) > 0;
   const [isTreatmentSheetOpen, setIsTreatmentSheetOpen] = useState(false);
   const confirmablePlace = status === "empty" ? form.place : null;

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { Treatment } from "@/api/generated";
-import { zTreatment } from "@/api/generated/zod.gen";
+import { Treatment } from "@/api/generated";
 import { Chip, Sheet } from "@/components/ui";
 
 interface TreatmentSheetProps {
@@ -27,7 +26,7 @@ export function TreatmentSheet({
         aria-label={t("treatment.title")}
         className="flex-row flex-wrap gap-2"
       >
-        {zTreatment.options.map((treatment) => (
+        {Object.values(Treatment).map((treatment) => (
           <Chip
             key={treatment}
             role="radio"

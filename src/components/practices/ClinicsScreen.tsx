@@ -1,9 +1,8 @@
 import { useIsFetching } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toJSONSchema } from "zod/mini";
 
-import { zSearchPracticesQuery } from "@/api/generated/zod.gen";
+import { PracticeSearchTextSchema } from "@/api/generated/schemas.gen";
 import { queryKeys } from "@/api/queryKeys";
 import { Screen, ScreenTitle } from "@/components/app";
 import { SearchHint } from "@/components/search/SearchHint";
@@ -14,12 +13,10 @@ import { useSearchInput } from "@/hooks/search/useSearchInput";
 import { MatchesPrompt } from "./MatchesPrompt";
 import { PracticeSearchResults } from "./PracticeSearchResults";
 
-const NAME_LIMITS = toJSONSchema(zSearchPracticesQuery.shape.name);
-
 export function ClinicsScreen(): ReactElement {
   const { t } = useTranslation("practices");
   const isOnline = useIsOnline();
-  const { searchText, status, minLength, fieldProps } = useSearchInput(NAME_LIMITS);
+  const { searchText, status, minLength, fieldProps } = useSearchInput(PracticeSearchTextSchema);
   const isFetching = useIsFetching({ queryKey: queryKeys.practiceSearch(searchText) }) > 0;
 
   function renderContent(): ReactElement {

@@ -1,10 +1,9 @@
-import type { Answer, MatchList, Priority } from "@/api/generated";
-import { zPriority } from "@/api/generated/zod.gen";
+import { type Answer, type MatchList, Priority } from "@/api/generated";
 
 /** Returns the answer to the `priority` question, or "distance" without one. */
 export function getAnsweredPriority(answers: Answer[]): Priority {
   const answer = answers.find(({ questionId }) => questionId === "priority");
-  return zPriority.catch("distance").parse(answer?.value[0]);
+  return Object.values(Priority).find((priority) => priority === answer?.value[0]) ?? "distance";
 }
 
 /** Returns false when no match has the field that the priority orders by. */

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
@@ -10,16 +9,17 @@ import {
   createBooking,
   type ReadyReport,
 } from "@/api/generated";
-import {
-  type RequestFormInput,
-  type RequestFormOutput,
-  requestFormSchema,
-} from "@/helpers/bookings/requestFormSchema";
 import { useReports } from "@/hooks/reports/useReports";
 
 import { useQueueBooking } from "./useQueueBooking";
 
-export type RequestFormControl = Control<RequestFormInput, unknown, RequestFormOutput>;
+interface RequestFormValues {
+  note: string;
+  includeSummary: boolean;
+  hasConsent: boolean;
+}
+
+export type RequestFormControl = Control<RequestFormValues>;
 
 export interface RequestFormState {
   control: RequestFormControl;
@@ -40,8 +40,7 @@ export function useRequestForm(practiceId: string, sourceReportId?: string): Req
   const router = useRouter();
   const { data: reports } = useReports();
   const report = reports?.find(({ id }) => id === sourceReportId) ?? reports?.[0];
-  const { control, handleSubmit, setValue, trigger } = useForm({
-    resolver: standardSchemaResolver(requestFormSchema),
+  const { control, handleSubmit, setValue, trigger } = useForm<RequestFormValues>({
     defaultValues: { note: "", includeSummary: false, hasConsent: false },
   });
   const [note, includeSummary] = useWatch({ control, name: ["note", "includeSummary"] });
@@ -70,7 +69,7 @@ export function useRequestForm(practiceId: string, sourceReportId?: string): Req
 
   function submitRequest(): void {
     Keyboard.dismiss();
-    void handleSubmit(({ hasConsent }) => queueBooking({ ...draft, hasConsent }))();
+    void handleSubmit(({ hasConsent }) => hasConsent && queueBooking({ ...draft, hasConsent }))();
   }
 
   return {
