@@ -1,3 +1,4 @@
+import dayjs from "dayjs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,12 +15,14 @@ const NO_BREAK_SPACE = "\u00a0";
 export function AllowanceCard({ allowance }: { allowance: Allowance }): ReactElement {
   const { t } = useTranslation("home");
   const isOnline = useIsOnline();
-  const isUsed = allowance.remainingCount === 0;
+  // Offline, the cached allowance may be older than its own reset date.
+  const hasReset = !isOnline && dayjs().isAfter(allowance.resetDate);
+  const remainingCount = hasReset ? 1 : allowance.remainingCount;
   const date = formatDayAndMonth(allowance.resetDate).replace(" ", NO_BREAK_SPACE);
   return (
     <HeroCard
-      title={t("allowance.remaining", { count: allowance.remainingCount })}
-      description={isUsed ? t("allowance.reset", { date }) : t("allowance.duration")}
+      title={t("allowance.remaining", { count: remainingCount })}
+      description={remainingCount === 0 ? t("allowance.reset", { date }) : t("allowance.duration")}
     >
       <StartReportButton variant="onHero" />
       {!isOnline && (

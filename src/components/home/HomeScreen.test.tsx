@@ -58,6 +58,13 @@ describe("when a report cannot start", () => {
     expect(screen.getByText(/from 1 February$/)).toBeOnTheScreen();
   });
 
+  it("shows a new allowance offline once the cached resetDate has passed", async () => {
+    setOnline(false);
+    await renderHome({ allowance: { remainingCount: 0, resetDate: "2020-02-01" } });
+
+    expect(screen.getByText("1 free report left this month")).toBeOnTheScreen();
+  });
+
   it("blocks Start report with the reset date", async () => {
     await renderHome({ allowance: USED_ALLOWANCE });
 

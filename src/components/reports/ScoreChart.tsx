@@ -75,9 +75,9 @@ export function ScoreChart({ reports }: { reports: ReadyReport[] }): ReactElemen
   const [width, setWidth] = useState(0);
   const points = getChartPoints(reports, width);
   const segments = getChartSegments(points);
-  const linePath = segments.map(({ start, end }) => `M${start.x} ${start.y}L${end.x} ${end.y}`);
-  const areaPath = segments.map(
-    ({ start }, index) => `${linePath[index]}V${BASELINE_Y}H${start.x}z`,
+  const linePaths = segments.map(({ start, end }) => `M${start.x} ${start.y}L${end.x} ${end.y}`);
+  const areaPaths = segments.map(
+    ({ start }, index) => `${linePaths[index]}V${BASELINE_Y}H${start.x}z`,
   );
   const scores = points
     .map(({ report }) =>
@@ -103,8 +103,8 @@ export function ScoreChart({ reports }: { reports: ReadyReport[] }): ReactElemen
           {GRID_LINE_YS.map((y) => (
             <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={divider} strokeDasharray="4 3" />
           ))}
-          <Path d={areaPath.join("")} fill="url(#scoreArea)" />
-          <Path d={linePath.join("")} stroke={brandGraphic} strokeWidth={3} />
+          <Path d={areaPaths.join("")} fill="url(#scoreArea)" />
+          <Path d={linePaths.join("")} fill="none" stroke={brandGraphic} strokeWidth={3} />
           {points.map((point) => (
             <Marker key={point.report.id} point={point} />
           ))}

@@ -80,7 +80,7 @@ export function ScoreDial({
       ) : (
         <CircularProgress {...arcProps} />
       )}
-      <View className="absolute aspect-square w-full items-center justify-center">
+      <View className="absolute top-0 aspect-square w-full items-center justify-center">
         <Text maxFontSizeMultiplier={1.15} className={`font-bold ${scoreClassName}`}>
           {score}
         </Text>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { ReadyReport } from "@/api/generated";
 import { ToothMap } from "@/components/teeth/ToothMap";
@@ -29,7 +30,9 @@ export function ToothMapSection({ report }: { report: ReadyReport }): ReactEleme
         description={t(`map.description.${getReportSource(report)}`)}
       />
       <Card className="gap-4 rounded-2xl">
-        <ToothMap toothMap={toothMap} selectedTooth={selectedTooth} onSelect={selectTooth} />
+        <View className="w-full max-w-[304px] self-center">
+          <ToothMap toothMap={toothMap} selectedTooth={selectedTooth} onSelect={selectTooth} />
+        </View>
         <Divider isDashed />
         <ToothMapLegend toothMap={toothMap} />
       </Card>

@@ -56,7 +56,7 @@ interface ToothMapProps {
 export function ToothMap({ toothMap, selectedTooth, onSelect }: ToothMapProps): ReactElement {
   const { t } = useTranslation("reports");
   const colors = useColors();
-  const viewWidth = useRef(MAP_WIDTH);
+  const viewSize = useRef({ width: MAP_WIDTH, height: MAP_HEIGHT });
   const touchStart = useRef({ x: 0, y: 0 });
   const summary = countToothStatuses(toothMap).map(formatStatusCount).join(", ");
 
@@ -64,17 +64,17 @@ export function ToothMap({ toothMap, selectedTooth, onSelect }: ToothMapProps): 
     <Pressable
       role="img"
       aria-label={t("map.label", { summary })}
-      className="w-full max-w-[304px] self-center"
+      className="w-full"
       // "box-only" makes locationX and locationY relative to this view, not to an SVG child.
       style={{ aspectRatio: MAP_WIDTH / MAP_HEIGHT, pointerEvents: "box-only" }}
       onLayout={({ nativeEvent }) => {
-        viewWidth.current = nativeEvent.layout.width;
+        viewSize.current = nativeEvent.layout;
       }}
       onPressIn={({ nativeEvent }) => {
         touchStart.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
       }}
       onPress={() =>
-        onSelect(findNearestTooth(convertToMapPoint(touchStart.current, viewWidth.current)))
+        onSelect(findNearestTooth(convertToMapPoint(touchStart.current, viewSize.current)))
       }
     >
       <Svg width="100%" height="100%" viewBox={MAP_VIEW_BOX}>

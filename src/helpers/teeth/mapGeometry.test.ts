@@ -1,4 +1,5 @@
 import {
+  convertToMapPoint,
   DIRECTION_LABELS,
   findNearestTooth,
   getNumberLabelCenter,
@@ -30,4 +31,10 @@ it("finds each tooth from its number label", () => {
   expect(FDI_NUMBERS.map((fdi) => findNearestTooth(getNumberLabelCenter(fdi)))).toEqual(
     FDI_NUMBERS,
   );
+});
+
+it("converts a point in a view that is taller than the map", () => {
+  const mapPoint = convertToMapPoint({ x: 163, y: 210 }, { width: 163, height: 400 });
+
+  expect(mapPoint).toEqual({ x: 163, y: 20 });
 });

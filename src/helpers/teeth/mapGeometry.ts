@@ -4,7 +4,12 @@ import { type Arch, FDI_NUMBERS, getArch, getPosition, getSide, type Side } from
 // Map coordinates have their origin at the centre. As on a dental chart, the view faces the user,
 // so the user's left is at positive x.
 
-export interface Point {
+interface Size {
+  width: number;
+  height: number;
+}
+
+interface Point {
   x: number;
   y: number;
 }
@@ -72,10 +77,10 @@ export function getCrownTransform(fdi: number): string {
   return `scale(${scale.x} ${scale.y}) translate(${x} ${y}) rotate(${rotationDegrees})`;
 }
 
-/** Converts a point in a view that draws the map `viewWidth` wide to map coordinates. */
-export function convertToMapPoint({ x, y }: Point, viewWidth: number): Point {
-  const scale = MAP_WIDTH / viewWidth;
-  return { x: x * scale - MAP_WIDTH / 2, y: y * scale - MAP_HEIGHT / 2 };
+/** Converts a point in a view, which fits and centres the map, to map coordinates. */
+export function convertToMapPoint({ x, y }: Point, { width, height }: Size): Point {
+  const scale = Math.max(MAP_WIDTH / width, MAP_HEIGHT / height);
+  return { x: (x - width / 2) * scale, y: (y - height / 2) * scale };
 }
 
 /** Returns the FDI number of the tooth whose centre is nearest to `point`. */
