@@ -16,10 +16,12 @@ const MOUTH_ASSETS: Record<PhotoSlot, number> = {
 
 /** Writes a copy, because the app deletes each picture once it is cropped. */
 async function createPicture(slot: PhotoSlot): Promise<Picture> {
-  const image = await ImageManipulator.manipulate(
-    await Image.loadAsync(MOUTH_ASSETS[slot]),
-  ).renderAsync();
-  return { uri: (await image.saveAsync()).uri, magnification: 1 };
+  const image = await Image.loadAsync(MOUTH_ASSETS[slot]);
+  // In a browser the loaded image is already a copy, at a blob URL.
+  if ("uri" in image) return { uri: String(image.uri), magnification: 1 };
+
+  const renderedImage = await ImageManipulator.manipulate(image).renderAsync();
+  return { uri: (await renderedImage.saveAsync()).uri, magnification: 1 };
 }
 
 /** Stands in for the camera: it shows and returns a drawn mouth for the current slot. */

@@ -136,7 +136,8 @@ describe("camera", () => {
 
   it("has its light on until the photo is taken", async () => {
     await renderCamera();
-    await userEvent.press(await screen.findByRole("switch", { name: "Light" }));
+    await emitCameraEvent("ready");
+    await userEvent.press(screen.getByRole("switch", { name: "Light" }));
     expect(queryPreview()).toHaveProp("isLightOn", true);
 
     await takePhoto();

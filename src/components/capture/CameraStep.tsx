@@ -74,7 +74,7 @@ export function CameraStep({ slot, photo }: CameraStepProps): ReactElement {
             key={session.previewKey}
             ref={cameraRef}
             facing={session.facing}
-            isLightOn={session.isLightOn && fileName === null}
+            isLightOn={session.isLightOn && session.status === "ready" && fileName === null}
             onReady={() => session.setStatus("ready")}
             onError={() => session.setStatus("unavailable")}
           />

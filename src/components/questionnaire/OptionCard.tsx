@@ -4,6 +4,7 @@ import { twMerge } from "tailwind-merge";
 
 import type { QuestionOption } from "@/api/generated";
 import { SelectionMark, Text } from "@/components/ui";
+import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
 
 interface OptionCardProps {
   option: QuestionOption;
@@ -13,6 +14,7 @@ interface OptionCardProps {
 }
 
 export function OptionCard({ option, role, isSelected, onPress }: OptionCardProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   return (
     <Pressable
       role={role}
@@ -20,13 +22,13 @@ export function OptionCard({ option, role, isSelected, onPress }: OptionCardProp
       onPress={onPress}
       className={twMerge(
         "flex-row items-center gap-3 rounded-xl active:opacity-70",
-        // Border and padding total 16 in both states, so a selection moves nothing.
+        // The padding offsets the wider border, so a selection moves nothing.
         isSelected
-          ? "border-2 border-brand bg-brand-tint p-[14px]"
-          : "border border-divider bg-card p-[15px]",
+          ? "border-2 border-brand bg-brand-tint px-[14px]"
+          : "border border-divider bg-card px-[15px] py-px",
       )}
     >
-      <View className="flex-1">
+      <View className={isShortScreen ? "flex-1 py-2" : "flex-1 py-3.5"}>
         <Text variant="label">{option.label}</Text>
         {option.description ? (
           <Text variant="secondary" color="muted">

@@ -84,7 +84,7 @@ describe("with the questions", () => {
   it("shows a banner that opens Urgent help as soon as an urgent answer is selected", async () => {
     await renderNewReport(createDraft("photo"));
     await pressOption("radio", "Mild");
-    expect(screen.queryByText("See Urgent help.")).toBeNull();
+    expect(screen.queryByText(/See Urgent help/)).toBeNull();
 
     await pressOption("radio", "Severe");
     await pressButton(/See Urgent help/);

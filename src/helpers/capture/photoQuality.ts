@@ -5,10 +5,9 @@ import type { RejectionCode } from "@/api/generated";
 export type QualityIssue = Extract<RejectionCode, "too_dark" | "blurred">;
 
 // Calibrated for SAMPLE_FORMAT with `npm run bench:photos`.
-const MIN_HIGHLIGHT_LUMA = 72;
+const HIGHLIGHT_LUMA = 72;
+const MIN_HIGHLIGHT_FRACTION = 0.05;
 const MIN_SHARPNESS = 0.35;
-
-const HIGHLIGHT_PERCENTILE = 0.95;
 
 function convertToLuma(rgb: Uint8Array): Uint8Array {
   const luma = new Uint8Array(rgb.length / 3);
@@ -20,8 +19,8 @@ function convertToLuma(rgb: Uint8Array): Uint8Array {
 }
 
 /** The highlights are the teeth. A mean would also fall with darker skin or a wide-open mouth. */
-function computeHighlightLuma(luma: Uint8Array): number {
-  return luma.slice().sort()[Math.floor(HIGHLIGHT_PERCENTILE * luma.length)]!;
+function computeHighlightFraction(luma: Uint8Array): number {
+  return luma.filter((pixelLuma) => pixelLuma >= HIGHLIGHT_LUMA).length / luma.length;
 }
 
 /**
@@ -48,7 +47,7 @@ function computeSharpness(luma: Uint8Array, width: number, stride: number): numb
 export function findQualityIssue(sampleJpeg: Uint8Array): QualityIssue | null {
   const { data, width } = decode(sampleJpeg, { useTArray: true, formatAsRGBA: false });
   const luma = convertToLuma(data);
-  if (computeHighlightLuma(luma) < MIN_HIGHLIGHT_LUMA) return "too_dark";
+  if (computeHighlightFraction(luma) < MIN_HIGHLIGHT_FRACTION) return "too_dark";
 
   // Camera shake blurs along one axis only.
   const sharpness = Math.min(

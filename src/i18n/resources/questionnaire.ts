@@ -5,7 +5,7 @@ export const questionnaire = {
   offline: "The questions will load as soon as you're back online.",
   instructions: { single: "Choose one.", multiple: "Choose all that apply." },
   nextStep: { photos: "Continue to photos", processing: "Make my report" },
-  urgent: { title: "This may need care today.", message: "See Urgent help." },
+  urgent: { title: "This may need care today.", message: "See Urgent help for what to do next." },
   modeChange: {
     photo: {
       title: "Your report now has photos",
