@@ -17,7 +17,7 @@ describe("a well-formed file", () => {
   it.each([
     ["a byte order mark", `\uFEFF${TABLE}`],
     ["CRLF line ends", TABLE.replaceAll("\n", "\r\n")],
-    ["mixed line ends", TABLE.replace("\n", "\r\n")],
+    ["mixed line ends", TABLE.replace("\n", "\r").replace("\n", "\r\n")],
     ["CR line ends", TABLE.replaceAll("\n", "\r")],
     ["no final line end", TABLE.trimEnd()],
     ["semicolons", buildCqcTable(ROWS, ";")],

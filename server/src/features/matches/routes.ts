@@ -4,7 +4,7 @@ import { ProblemError } from "../../http/problem.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { findPlace } from "../places/service.ts";
 import { getAgeGroup } from "../practices/ageGroup.ts";
-import { getReadyReport } from "../reports/queries.ts";
+import { assertReportReady } from "../reports/queries.ts";
 import { rankMatches } from "./rankMatches.ts";
 import { findMatchCriteria, saveMatchCriteria } from "./repository.ts";
 import { matchCriteriaInputSchema, matchCriteriaSchema, matchListSchema } from "./schemas.ts";
@@ -19,7 +19,7 @@ export const matchRoutes: Route[] = [
     body: matchCriteriaInputSchema,
     response: matchCriteriaSchema,
     handle: async ({ db, clock }, { params, body, user }) => {
-      await getReadyReport(db, user.id, params.id);
+      await assertReportReady(db, user.id, params.id);
       const place = await findPlace(db, body.placeId);
       if (!place) throw new ProblemError("not_found", `No place has placeId "${body.placeId}"`);
       const criteria = {
@@ -39,7 +39,7 @@ export const matchRoutes: Route[] = [
     query: z.object({ reportId: z.uuid() }),
     response: matchListSchema,
     handle: async ({ db, clock }, { query: { reportId }, user }) => {
-      await getReadyReport(db, user.id, reportId);
+      await assertReportReady(db, user.id, reportId);
       const criteria = await findMatchCriteria(db, reportId);
       if (!criteria) {
         throw new ProblemError("match_criteria_missing", `Report ${reportId} has no criteria`);

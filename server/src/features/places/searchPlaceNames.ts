@@ -9,6 +9,7 @@ import { MAX_SUGGESTION_COUNT, type Place } from "./schemas.ts";
 
 type ScoredPlace = Place & { score: number };
 
+const MAX_WORD_COUNT = 12;
 const MAX_NAME_WORD_COUNT = 6;
 const MIN_CORRECTABLE_LENGTH = 3;
 
@@ -17,7 +18,7 @@ const MAX_NAME_COUNT = 3 * MAX_SUGGESTION_COUNT;
 
 /** Suggests places for `words` as typed, else with one typing error, else for a town among them. */
 export async function searchPlaceNames(db: Database, words: string[]): Promise<Place[]> {
-  const places = await findScoredPlaces(db, words);
+  const places = await findScoredPlaces(db, words.slice(0, MAX_WORD_COUNT));
   return uniqBy(places, (place) => place.placeId)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ placeId, label, lat, lng }) => ({ placeId, label, lat, lng }));

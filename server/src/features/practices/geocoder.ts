@@ -8,6 +8,8 @@ import { normalizeSearchText } from "../search/searchWords.ts";
 /** A town further than this from the postcode is a namesake of the one in the address. */
 const MAX_TOWN_DISTANCE_KM = 30;
 const MAX_CENTROID_DISTANCE_KM = 6;
+const NON_LOCALITY_PATTERN =
+  /\d|shire$|\b(road|street|lane|avenue|terrace|square|centre|estate)\b/i;
 
 export interface PracticeLocation extends Coordinates {
   isApproximate: boolean;
@@ -60,9 +62,7 @@ export async function createGeocoder(
 /** Returns the last line, unless it is the only one or names a street or a county. */
 function findLocalityLine(addressLines: string[]): string | undefined {
   const line = addressLines.slice(1).at(-1);
-  return /\d|shire$|\b(road|street|lane|avenue|terrace|square)\b/i.test(line ?? "")
-    ? undefined
-    : line;
+  return line && !NON_LOCALITY_PATTERN.test(line) ? line : undefined;
 }
 
 async function loadTownsByName(db: Database): Promise<Map<string, Town[]>> {

@@ -8,6 +8,7 @@ import type { Practice } from "./schemas.ts";
 import { buildTermQuery, buildTownQuery, joinAdjacentWords } from "./searchTerms.ts";
 
 const MAX_RESULT_COUNT = 20;
+const MAX_WORD_COUNT = 12;
 
 /** Bounds the ranking work for a query such as "clinic", which thousands of names contain. */
 const MAX_CANDIDATE_COUNT = 60;
@@ -21,7 +22,7 @@ export async function searchPractices(
   text: string,
   ageGroup: AgeGroup,
 ): Promise<Practice[]> {
-  const words = splitNameWords(text);
+  const words = splitNameWords(text).slice(0, MAX_WORD_COUNT);
   if (words.join("").length < 2) return [];
 
   // Joining the first two words makes "my dentist leeds" equal to "mydentist leeds".

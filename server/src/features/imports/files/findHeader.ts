@@ -19,8 +19,6 @@ export interface Header<Format extends TableFormat = TableFormat> {
   format: Format;
   lineNumber: number;
   delimiter: string;
-  /** "\n" also covers CRLF and mixed line ends, because cells are trimmed. */
-  newline: "\n" | "\r";
   headings: string[];
   /** The column that each heading names, or undefined for a heading that `format` does not read. */
   columns: (string | undefined)[];
@@ -33,8 +31,7 @@ export async function findHeader<Format extends TableFormat>(
   formats: Format[],
 ): Promise<Header<Format>> {
   const text = await readFileStart(path, formats[0]?.encoding ?? "utf-8");
-  const newline = text.includes("\n") ? "\n" : "\r";
-  const lines = text.split(newline);
+  const lines = text.split("\n");
   const candidates = lines.flatMap((line, index) =>
     formats.flatMap((format) =>
       DELIMITERS.map((delimiter) => parseHeader(format, line, index + 1, delimiter)),
@@ -51,7 +48,7 @@ export async function findHeader<Format extends TableFormat>(
     throw new Error(`${path} is not ${descriptions}: missing columns "${headings.join('", "')}"`);
   }
   assertUnambiguousColumns(path, header);
-  return { ...header, newline };
+  return header;
 }
 
 async function readFileStart(path: string, encoding: TextEncoding): Promise<string> {
@@ -68,7 +65,7 @@ function parseHeader<Format extends TableFormat>(
   line: string,
   lineNumber: number,
   delimiter: string,
-): Omit<Header<Format>, "newline"> {
+): Header<Format> {
   const headings = dropRightWhile(line.split(delimiter), (cell) => normalizeHeading(cell) === "");
   const columnByHeading = new Map(
     Object.entries(format.columns).flatMap(([column, acceptedHeadings]) =>
@@ -82,10 +79,7 @@ function parseHeader<Format extends TableFormat>(
   return { format, lineNumber, delimiter, headings, columns, missingColumns };
 }
 
-function assertUnambiguousColumns(
-  path: string,
-  { format, headings, columns }: Omit<Header, "newline">,
-): void {
+function assertUnambiguousColumns(path: string, { format, headings, columns }: Header): void {
   for (const [index, heading] of headings.entries()) {
     const column = columns[index];
     if (column && columns.indexOf(column) < index) {

@@ -7,11 +7,20 @@ import StreamZip from "node-stream-zip";
 
 export type TextEncoding = "utf-8" | "windows-1252";
 
-/** Streams the text of a plain file, of a .gz file, or of the largest CSV file in a .zip file. */
+/**
+ * Streams the text of a plain file, of a .gz file, or of the largest CSV file in a .zip file, with
+ * "\n" for every line end.
+ */
 export async function* readText(path: string, encoding: TextEncoding): AsyncGenerator<string> {
   const decoder = new TextDecoder(encoding, { fatal: true });
   try {
-    for await (const bytes of readBytes(path)) yield decoder.decode(bytes, { stream: true });
+    let remainder = "";
+    for await (const bytes of readBytes(path)) {
+      const text: string = remainder + decoder.decode(bytes, { stream: true });
+      // A final "\r" may be the first half of "\r\n".
+      remainder = text.endsWith("\r") ? "\r" : "";
+      yield text.slice(0, text.length - remainder.length).replace(/\r\n?/g, "\n");
+    }
     yield decoder.decode();
   } catch (error) {
     throw new Error(`${path} ${describeReadError(error as Error, encoding)}`, { cause: error });

@@ -3,7 +3,7 @@ import { groupBy, isEqual } from "es-toolkit";
 import type { Database } from "../../../db/database.ts";
 import type { NhsRecord } from "../../../db/directoryTables.ts";
 import { upsertRows } from "../../../db/upsertRows.ts";
-import type { NhsAcceptance, PracticeDetails } from "../../practices/practiceDetails.ts";
+import type { NhsAcceptance } from "../../practices/practiceDetails.ts";
 import { rebuildPractices } from "../../practices/rebuildPractices.ts";
 import { cleanText, parseEmail, parsePostcode } from "../files/parseFields.ts";
 import type { ImportCounts, ImportInput } from "../importer.ts";
