@@ -18,13 +18,12 @@ export function NoteField({ control }: { control: RequestFormControl }): ReactEl
   const { t } = useTranslation("bookings", { keyPrefix: "form" });
   const {
     field: { value: note, onChange, onBlur, ref },
-    fieldState,
   } = useController({ control, name: "note", rules: NOTE_RULES });
 
   function getErrorText(): string | undefined {
-    if (note.length > NOTE_SCHEMA.maxLength)
-      return t("noteTooLong", { count: NOTE_SCHEMA.maxLength });
-    return fieldState.error && t("noteInvalid");
+    const textError = findTextError(note, NOTE_SCHEMA);
+    if (textError === "tooLong") return t("noteTooLong", { count: NOTE_SCHEMA.maxLength });
+    return textError && t("noteInvalid");
   }
 
   return (

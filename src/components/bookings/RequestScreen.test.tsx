@@ -7,6 +7,8 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 import { router } from "expo-router";
 
 const REQUEST_PATH = "/practices/1-101/request";
+// Testing Library's role queries do not recognize Android's native switch.
+const SUMMARY_LABEL = "Attach my report summary";
 const REPORTS = [buildReport({ id: "latest" }), buildReport({ id: "older" })];
 const QUEUED_BOOKING = buildBookingRequest({
   status: "queued",
@@ -28,7 +30,7 @@ const getConsentCheckbox = () => screen.getByRole("checkbox", { name: /^I agree/
 const getSendButton = () => screen.getByRole("button", { name: "Send request" });
 
 function attachSummary() {
-  fireEvent(screen.getByRole("switch"), "valueChange", true);
+  fireEvent(screen.getByLabelText(SUMMARY_LABEL), "valueChange", true);
 }
 
 async function consentAndSend() {
@@ -40,14 +42,14 @@ describe("fields", () => {
   it("starts with the summary off and consent unticked", async () => {
     await renderForm();
 
-    expect(screen.getByRole("switch")).not.toBeChecked();
+    expect(getConsentCheckbox()).not.toHaveTextContent(/summary/);
     expect(getConsentCheckbox()).not.toBeChecked();
   });
 
   it("has no summary option without a report", async () => {
     await renderForm({ reports: [] });
 
-    expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText(SUMMARY_LABEL)).not.toBeOnTheScreen();
   });
 
   it("appends a quick phrase to the typed note, and counts it", async () => {
