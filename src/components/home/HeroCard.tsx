@@ -26,7 +26,7 @@ export function HeroCard({ title, description, children }: HeroCardProps): React
       />
       <View className="flex-row items-center gap-4">
         <View className="flex-1 gap-1.5">
-          <Text role="heading" variant="heading" color="onHero" className="pr-2 font-bold">
+          <Text role="heading" variant="heading" color="onHero" className="pr-5 font-bold">
             {title}
           </Text>
           <Text variant="secondary" color="onHero">

@@ -43,6 +43,7 @@ export function ToothMapSection({ report }: { report: ReadyReport }): ReactEleme
         <Row
           leading={<IconDisc icon="list" />}
           color="brand"
+          className="py-3"
           title={t("map.openList")}
           description={
             hiddenRowCount > 0 ? t("map.moreFlagged", { count: hiddenRowCount }) : undefined

@@ -13,7 +13,7 @@ export const TIMEFRAME_TONES: Record<VisitTimeframe, Tone> = {
 };
 
 /** What a report's score was computed from. `unreadablePhotos` contribute nothing to it. */
-export type ReportSource = "photos" | "answersOnly" | "unreadablePhotos";
+type ReportSource = "photos" | "answersOnly" | "unreadablePhotos";
 
 export function getReportSource({ mode, toothMap }: ReadyReport): ReportSource {
   if (mode === "answersOnly") return "answersOnly";

@@ -13,7 +13,7 @@ export const ARCH_FDI_NUMBERS: Record<Arch, readonly number[]> = {
 
 export const FDI_NUMBERS = [...ARCH_FDI_NUMBERS.upper, ...ARCH_FDI_NUMBERS.lower];
 
-export function getQuadrant(fdi: number): number {
+function getQuadrant(fdi: number): number {
   return Math.floor(fdi / 10);
 }
 
