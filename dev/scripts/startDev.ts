@@ -41,9 +41,9 @@ async function startDev(): Promise<void> {
         env: {
           EXPO_PUBLIC_SERVER_PORT: serverPort,
           EXPO_PUBLIC_MAPS_STATIC_KEY: process.env.MAPS_STATIC_KEY,
-          // Expo otherwise contacts its API and downloads React Native DevTools on start.
           EXPO_OFFLINE: "1",
-          EXPO_UNSTABLE_HEADLESS: "1",
+          // Headless mode skips the DevTools download, but also the QR code and the key commands.
+          EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1",
         },
       },
     ],

@@ -26,7 +26,7 @@ test("account deletion", async ({ page, expectedConsoleErrors }) => {
 
   await page.route(`${environment.apiUrl}/account`, (route) => route.abort(), { times: 1 });
   await page.getByRole("button", { name: "Delete my account" }).click();
-  await expect(page.getByText("We couldn't finish deleting")).toBeVisible();
+  await expect(page.getByText("The deletion didn't finish.")).toBeVisible();
   await captureScreen(page, "more-delete-account-failed");
 
   await page.getByRole("button", { name: "Delete my account" }).click();

@@ -68,6 +68,8 @@ it("leaves no data from a write that was pending when the cache was cleared", as
 });
 
 it("starts empty when the stored cache is unreadable", async () => {
+  jest.spyOn(console, "error").mockImplementationOnce(() => {});
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
   await AsyncStorage.setItem(QUERY_CACHE_KEY, "{truncated");
 
   await restartAfter(1);

@@ -72,7 +72,7 @@ describe("Delete account", () => {
 
     await pressButton("Delete my account");
 
-    expect(await screen.findByRole("alert")).toHaveTextContent(/couldn't finish deleting/);
+    expect(await screen.findByRole("alert")).toHaveTextContent(/deletion didn't finish/);
     expect(screen).toHavePathname("/more");
   });
 });

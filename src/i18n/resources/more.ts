@@ -50,9 +50,9 @@ export const more = {
     title: "Delete your account?",
     message:
       "This deletes your photos at once, then your reports, requests and profile. It can't be undone.",
-    sentEmailNote: "Emails already sent to clinics can't be taken back.",
+    sentEmailNote: "Clinics keep any emails already sent.",
     confirm: "Delete my account",
     cancel: "Keep my account",
-    failed: "We couldn't finish deleting your account. {{reason}}",
+    failed: "The deletion didn't finish. {{reason}}",
   },
 } as const;
