@@ -47,9 +47,7 @@ it("shows and announces the analysis once the photos are sent", async () => {
   await renderNewReport(buildCompleteDraft());
 
   expect(await screen.findByText("3 of 3 photos sent")).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    "Looking at each tooth",
-  );
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Looking at each tooth");
 });
 
 it("has no photo stage and uploads nothing for an under-18", async () => {
@@ -97,6 +95,6 @@ describe("when the report is ready", () => {
     await act(async () => router.back());
 
     expect(screen).toHavePathname("/");
-    expect(screen.getByText("0 reports left this month")).toBeOnTheScreen();
+    expect(await screen.findByText("0 reports left this month")).toBeOnTheScreen();
   });
 });

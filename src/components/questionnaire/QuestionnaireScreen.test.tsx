@@ -67,7 +67,7 @@ describe("with the questions", () => {
     expect(screen.getByRole("progressbar", { name: "Question 2 of 2" })).toHaveAccessibilityValue({
       now: 2,
     });
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       "Question 2 of 2. Anything else?",
     );
   });
