@@ -66,9 +66,6 @@ test("clinic page map", async ({ page, signIn, expectedConsoleErrors }) => {
 
 test("clinic page without the request button", async ({ page, signIn }) => {
   const { client } = await signIn();
-  await openSeededPractice(page, "no-email");
-  await captureScreen(page, "practice-no-email");
-
   await createBooking({
     client,
     body: { practiceId: "dev-leeds-complete", note: "", includeSummary: false, hasConsent: true },
@@ -76,6 +73,9 @@ test("clinic page without the request button", async ({ page, signIn }) => {
   await openSeededPractice(page, "complete");
   await expect(page.getByRole("button", { name: "See your request" })).toBeVisible();
   await captureScreen(page, "practice-requested");
+
+  await openSeededPractice(page, "no-email");
+  await captureScreen(page, "practice-no-email");
 });
 
 test("clinic page without data", async ({ page, signIn, expectedConsoleErrors }) => {
