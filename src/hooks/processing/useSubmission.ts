@@ -2,7 +2,6 @@ import { onlineManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import type { ReadyReport } from "@/api/generated";
-import { queryKeys } from "@/api/queryKeys";
 import { type FailureKind, getFailureKind } from "@/helpers/processing/submissionFailure";
 import type { SubmissionProgress } from "@/helpers/processing/submissionProgress";
 import { useServices } from "@/services/services";
