@@ -24,9 +24,14 @@ export function HeroCard({ title, description, children }: HeroCardProps): React
         end={[1, 1]}
         style={StyleSheet.absoluteFill}
       />
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-1">
         <View className="flex-1 gap-1.5">
-          <Text role="heading" variant="heading" color="onHero" className="pr-5 font-bold">
+          <Text
+            role="heading"
+            variant="heading"
+            color="onHero"
+            className={isLargeText ? "font-bold" : "max-w-[164px] font-bold"}
+          >
             {title}
           </Text>
           <Text variant="secondary" color="onHero">
