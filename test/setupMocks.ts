@@ -15,6 +15,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+// On Android, SymbolView sets state when its font loads, which is outside act().
+jest.mock("expo-symbols", () => ({ SymbolView: () => null }));
 
 // expo-router's testing library installs Reanimated's mock, which lacks useReducedMotion.
 require("expo-router/testing-library");

@@ -25,11 +25,13 @@ async function startDev(): Promise<void> {
   if (!existsSync("server/node_modules")) {
     exitWithError("The server's packages are not installed. Run: npm ci --prefix server");
   }
-  if (!(await isPortAvailable(appPort))) {
-    exitWithError(`Port ${appPort} is in use. Stop its process or set APP_PORT to a free port.`);
+  for (const [name, port] of Object.entries({ PORT: serverPort, APP_PORT: appPort })) {
+    if (!(await isPortAvailable(port))) {
+      exitWithError(`Port ${port} is in use. Stop its process or set ${name} to a free port.`);
+    }
   }
 
-  // The server reports an unreachable database or a busy PORT itself, and its exit ends the run.
+  // The server reports an unreachable database itself, and its exit ends the run.
   const { result } = concurrently(
     [
       {

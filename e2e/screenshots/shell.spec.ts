@@ -1,4 +1,5 @@
 import { revokeSession } from "@/api/generated";
+import { FONT_SIZES } from "@/tokens/scales";
 
 import { captureScreen } from "../captureScreen";
 import { expect, FAILED_REQUEST_PATTERN, test } from "../fixtures";
@@ -36,4 +37,19 @@ test("error boundary", async ({ page, signIn, expectedConsoleErrors }) => {
   await page.goto("/more");
   await expect(page.getByText("Toothnote ran into a problem.")).toBeVisible();
   await captureScreen(page, "shell-error-boundary");
+});
+
+// A browser has no font scale, so this doubles the text itself, without the app's scaling caps.
+test("text at 200%", async ({ page, signIn }) => {
+  await signIn({ profile: { email: "sam@example.com" } });
+  for (const routeName of ["profile", "urgent-help"]) {
+    await page.goto(`/${routeName}`);
+    await expect(page.getByRole("button", { name: /Save changes|Call 111/ })).toBeVisible();
+    const rules = Object.entries(FONT_SIZES).map(
+      ([name, [fontSize, lineHeight]]) =>
+        `.text-${name} { font-size: calc(2 * ${fontSize}); line-height: calc(2 * ${lineHeight}); }`,
+    );
+    await page.addStyleTag({ content: `${rules.join("")} #root input { font-size: 32px; }` });
+    await captureScreen(page, `${routeName}-large-text`);
+  }
 });
