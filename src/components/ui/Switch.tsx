@@ -29,7 +29,7 @@ export function Switch({
       className={className}
       trailing={
         <NativeSwitch
-          aria-label={label}
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.outline, true: colors.brandGraphic }}
