@@ -1,4 +1,4 @@
-import { clearQueryCache } from "@/api/queryClient";
+import { clearQueryCache } from "@/api/queryPersistence";
 import type { Services } from "@/services/services";
 
 import { deleteDraft } from "./reportDraftStore";
