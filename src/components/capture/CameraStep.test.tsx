@@ -1,7 +1,7 @@
 import { buildAnsweredDraft } from "@test/newReportFactories";
 import { advanceTimers, emitCameraEvent, renderNewReport, takePhoto } from "@test/newReportRender";
 import { pressButton } from "@test/pressButton";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { CAPTURE_TIMEOUT_MS } from "@/hooks/capture/capturePhoto";
@@ -130,8 +130,17 @@ describe("camera", () => {
 
     await pressButton("Flip to the back camera");
 
-    expect(queryPreview()).toHaveProp("facing", "back");
+    expect(await screen.findByTestId("camera-preview")).toHaveProp("facing", "back");
     expect(getShutter()).toBeDisabled();
+  });
+
+  it("unmounts the front camera before it mounts the back camera", async () => {
+    await renderCamera();
+    await emitCameraEvent("ready");
+
+    fireEvent.press(screen.getByRole("button", { name: "Flip to the back camera" }));
+
+    expect(queryPreview()).toBeNull();
   });
 
   it("has its light on until the photo is taken", async () => {
@@ -163,7 +172,7 @@ describe("camera", () => {
 
     await pressButton("Try again");
 
-    expect(queryPreview()).not.toBeNull();
+    expect(await screen.findByTestId("camera-preview")).toBeOnTheScreen();
   });
 });
 

@@ -69,9 +69,8 @@ export function CameraStep({ slot, photo }: CameraStepProps): ReactElement {
     >
       <SlotHeading slot={slot} photo={photo} />
       <Viewfinder tone={fileName !== null && issue ? "watch" : "brand"}>
-        {session.status !== "stopped" && (
+        {session.isPreviewMounted && (
           <camera.Preview
-            key={session.previewKey}
             ref={cameraRef}
             facing={session.facing}
             isLightOn={session.isLightOn && session.status === "ready" && fileName === null}

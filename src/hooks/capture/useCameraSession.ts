@@ -1,13 +1,18 @@
 import type { CameraType } from "expo-camera";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
-type CameraStatus = "stopped" | "starting" | "ready" | "unavailable";
+/**
+ * On Android, destroying a CameraView unbinds every camera, including that of a replacement which
+ * was created in the same commit. The replacement therefore mounts after this delay.
+ */
+const RESTART_DELAY_MS = 100;
+
+type CameraStatus = "stopped" | "restarting" | "starting" | "ready" | "unavailable";
 
 export interface CameraSession {
-  /** The preview's React key. A new one mounts a new camera, which reports its own readiness. */
-  previewKey: number;
   status: CameraStatus;
+  isPreviewMounted: boolean;
   facing: CameraType;
   isLightOn: boolean;
   setStatus: (status: CameraStatus) => void;
@@ -18,7 +23,6 @@ export interface CameraSession {
 
 /** The camera's settings and status. It is `stopped` while the screen is not focused. */
 export function useCameraSession(): CameraSession {
-  const [previewKey, setPreviewKey] = useState(0);
   const [status, setStatus] = useState<CameraStatus>("stopped");
   const [facing, setFacing] = useState<CameraType>("front");
   const [isLightOn, setIsLightOn] = useState(false);
@@ -30,9 +34,14 @@ export function useCameraSession(): CameraSession {
     }, []),
   );
 
+  useEffect(() => {
+    if (status !== "restarting") return;
+    const timerId = setTimeout(() => setStatus("starting"), RESTART_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [status]);
+
   function restartCamera(): void {
-    setStatus((currentStatus) => (currentStatus === "stopped" ? "stopped" : "starting"));
-    setPreviewKey((currentKey) => currentKey + 1);
+    setStatus((currentStatus) => (currentStatus === "stopped" ? "stopped" : "restarting"));
   }
 
   function switchFacing(): void {
@@ -41,8 +50,8 @@ export function useCameraSession(): CameraSession {
   }
 
   return {
-    previewKey,
     status,
+    isPreviewMounted: status === "starting" || status === "ready",
     facing,
     isLightOn,
     setStatus,
