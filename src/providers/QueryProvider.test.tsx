@@ -35,7 +35,10 @@ it("treats a network without internet access as offline", async () => {
 it("checks reachability against the server's health route", async () => {
   await renderApp({ url: "/more", services: { apiUrl: "https://api.example.com" } });
 
-  const [{ reachabilityUrl, reachabilityTest }] = jest.mocked(NetInfo.configure).mock.calls[0];
+  const [{ reachabilityUrl, reachabilityTest, useNativeReachability }] = jest.mocked(
+    NetInfo.configure,
+  ).mock.calls[0];
+  expect(useNativeReachability).toBe(false);
   expect(reachabilityUrl).toBe("https://api.example.com/health");
   expect(await reachabilityTest({ status: 204 })).toBe(true);
   expect(await reachabilityTest({ status: 200 })).toBe(false);

@@ -13,6 +13,8 @@ function subscribeToConnectivity(apiUrl: string): () => void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.status === HttpStatusCode.NoContent,
+    // Android's own check ignores reachabilityUrl, and fails on some VPNs and on a local network.
+    useNativeReachability: false,
   });
   // Both fields are null until NetInfo has measured them.
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
