@@ -32,6 +32,17 @@ function readAppConfig(): AppConfig {
 export default function createExpoConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
     ...config,
+    ios: {
+      ...config.ios,
+      infoPlist: {
+        ...config.ios?.infoPlist,
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          // A development build reaches Metro and the dev server over HTTP, by IP address.
+          NSAllowsLocalNetworking: process.env.EAS_BUILD_PROFILE === "development",
+        },
+      },
+    },
     extra: {
       ...config.extra,
       app: readAppConfig(),

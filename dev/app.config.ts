@@ -10,13 +10,6 @@ const config: ExpoConfig = JSON.parse(
 export default {
   ...config,
   platforms: ["ios", "android", "web"],
-  ios: {
-    ...config.ios,
-    infoPlist: {
-      ...config.ios?.infoPlist,
-      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
-    },
-  },
   web: { output: "single", lang: "en-GB" },
   experiments: { typedRoutes: false },
 } satisfies ExpoConfig;

@@ -27,3 +27,15 @@ it("removes a trailing slash from API_URL", () => {
 it("removes the colons from ANDROID_CERTIFICATE_SHA1", () => {
   expect(readAppConfig().staticMap.androidCertificateSha1).toMatch(/^[0-9A-F]{40}$/);
 });
+
+it.each([
+  ["development", true],
+  ["production", false],
+])("in the %s profile sets NSAllowsLocalNetworking to %s", (profile, isAllowed) => {
+  Object.assign(process.env, exampleVariables, { EAS_BUILD_PROFILE: profile });
+
+  expect(createExpoConfig({ config: {} }).ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: isAllowed,
+  });
+});
