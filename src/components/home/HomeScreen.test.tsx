@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { queryClient } from "@/api/queryClient";
+import { queryKeys } from "@/api/queryKeys";
 import { createDraft } from "@/helpers/questionnaire/reportDraft";
-import { setDraft } from "@/stores/reportDraftStore";
-import { apiMock, replyNever } from "@test/apiMock";
+import { setDraft, updateDraft } from "@/stores/reportDraftStore";
+import { apiMock, buildProblem, replyNever } from "@test/apiMock";
 import { buildAccount, buildBookingRequest } from "@test/factories";
 import { setOnline } from "@test/network";
 import { pressButton } from "@test/pressButton";
@@ -115,6 +116,18 @@ describe("with a draft", () => {
     expect(screen).toHavePathname("/new-report/photos");
   });
 
+  it("shows the used allowance when the discarded report had already become ready", async () => {
+    updateDraft({ reportId: "ready" });
+    apiMock.onDelete("/reports/ready").reply(409, buildProblem("report_not_editable"));
+    apiMock.onGet("/account").reply(200, buildAccount({ allowance: USED_ALLOWANCE }));
+    await renderHome();
+
+    await pressButton("Discard");
+    await pressButton("Discard report");
+
+    expect(await screen.findByText("0 reports left this month")).toBeOnTheScreen();
+  });
+
   it("blocks the draft when the allowance has been used since", async () => {
     await renderHome({ allowance: USED_ALLOWANCE });
 
@@ -200,4 +213,15 @@ describe("reports", () => {
 
     expect(await screen.findByText("How it works")).toBeOnTheScreen();
   });
+});
+
+it("loads the allowance on Retry when the account is not cached", async () => {
+  cacheReports([]);
+  apiMock.onGet("/account").replyOnce(500).onGet("/account").reply(200, buildAccount());
+  await renderHome();
+  await act(() => queryClient.resetQueries({ queryKey: queryKeys.account }));
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("1 free report left this month")).toBeOnTheScreen();
 });

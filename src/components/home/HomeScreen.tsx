@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Account } from "@/api/generated";
-import { Screen, ScreenTitle } from "@/components/app";
+import { QueryState, Screen, ScreenTitle } from "@/components/app";
 import { IconDisc, Row, RowGroup } from "@/components/ui";
 import { formatWeekdayAndDate } from "@/helpers/dates/formatDate";
 import { getGreetingName } from "@/helpers/home/greetingName";
@@ -44,17 +44,23 @@ function HomeHeader({ account: { displayName, allowance } }: { account: Account 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation("home");
   const router = useRouter();
-  const { data: account, refetch: refetchAccount } = useAccount();
+  const accountQuery = useAccount();
   const { refetch: refetchBookings } = useBookings();
   const { refetch: refetchReports } = useReports();
 
   return (
     <Screen
       edges={["top"]}
-      onRefresh={() => Promise.all([refetchAccount(), refetchReports(), refetchBookings()])}
+      onRefresh={() => Promise.all([accountQuery.refetch(), refetchReports(), refetchBookings()])}
     >
-      {account && <HomeHeader account={account} />}
-      <ReportsOverview isMinor={account?.isMinor ?? false} />
+      <QueryState query={accountQuery}>
+        {(account) => (
+          <>
+            <HomeHeader account={account} />
+            <ReportsOverview isMinor={account.isMinor} />
+          </>
+        )}
+      </QueryState>
       <RowGroup>
         <Row
           leading={<IconDisc icon="emergency" tone="concern" />}

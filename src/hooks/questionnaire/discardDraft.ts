@@ -1,4 +1,5 @@
 import { discardReport } from "@/api/generated";
+import { queryClient } from "@/api/queryClient";
 import type { PhotoFiles } from "@/services/photoFiles";
 import { deleteDraft, useReportDraftStore } from "@/stores/reportDraftStore";
 
@@ -10,4 +11,6 @@ export async function discardDraft(photoFiles: PhotoFiles): Promise<void> {
     deleteDraft(photoFiles),
     reportId && discardReport({ path: { id: reportId } }),
   ]);
+  // The report may have become ready, and used the allowance, after Processing was closed.
+  if (reportId) await queryClient.invalidateQueries();
 }
