@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { type ReactElement, useState } from "react";
+import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Checkbox, Notice, TextField } from "@/components/ui";
-import { getAgeGroup } from "@/helpers/profile/dateOfBirth";
+import { type DateFields, getAgeGroup } from "@/helpers/profile/dateOfBirth";
 import {
   validateDateOfBirth,
   validateDisplayName,
@@ -21,9 +21,18 @@ interface ProfileFieldsProps {
 }
 
 export function ProfileFields({ form, isConsentRequired }: ProfileFieldsProps): ReactElement {
-  const { control, setFocus, setValue } = form;
+  const { control, getValues, setFocus, setValue } = form;
   const { t } = useTranslation("profile");
-  const ageGroup = getAgeGroup(useWatch({ control, name: "dateOfBirth" }));
+  // The group of the last valid date, so that a half-typed date does not withdraw consent.
+  const [ageGroup, setAgeGroup] = useState(() => getAgeGroup(getValues("dateOfBirth")) ?? "adult");
+
+  function updateAgeGroup(fields: DateFields): void {
+    const nextAgeGroup = getAgeGroup(fields) ?? ageGroup;
+    // Each age group has its own consent statement.
+    if (nextAgeGroup !== ageGroup) setValue("hasHealthDataConsent", false);
+    setAgeGroup(nextAgeGroup);
+  }
+
   return (
     <View className="gap-4">
       <Controller
@@ -56,8 +65,7 @@ export function ProfileFields({ form, isConsentRequired }: ProfileFieldsProps): 
             value={field.value}
             onChange={(fields) => {
               field.onChange(fields);
-              // Each age group has its own consent statement.
-              if (getAgeGroup(fields) !== ageGroup) setValue("hasHealthDataConsent", false);
+              updateAgeGroup(fields);
             }}
             error={fieldState.error?.message}
           />

@@ -90,6 +90,16 @@ it("unticks consent when the date of birth changes its wording", async () => {
   expect(await screen.findByRole("checkbox")).not.toBeChecked();
 });
 
+it("keeps an under-18's consent while the day of birth is retyped", async () => {
+  fillFields({ Year: String(new Date().getFullYear() - 16) });
+  await userEvent.press(screen.getByRole("checkbox"));
+
+  await userEvent.clear(screen.getByLabelText("Day"));
+  await userEvent.type(screen.getByLabelText("Day"), "2");
+
+  expect(screen.getByRole("checkbox")).toBeChecked();
+});
+
 it("sends one request for a double press", async () => {
   apiMock.onPut("/account/profile").reply(replyNever);
 

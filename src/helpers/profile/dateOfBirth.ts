@@ -51,10 +51,11 @@ export function splitIsoDate(isoDate: string | null): DateFields {
   return { day, month, year };
 }
 
-/** Selects the form's wording only; the server decides the report mode. An invalid date is "adult". */
-export function getAgeGroup(fields: DateFields, today: ConfigType = dayjs()): AgeGroup {
+/** Selects the form's wording only; the server decides the report mode. Null for an invalid date. */
+export function getAgeGroup(fields: DateFields, today: ConfigType = dayjs()): AgeGroup | null {
   const { isoDate } = parseDateOfBirth(fields, today);
-  const age = isoDate ? dayjs(today).diff(isoDate, "year") : ADULT_AGE;
+  if (!isoDate) return null;
+  const age = dayjs(today).diff(isoDate, "year");
   if (age < MIN_CONSENT_AGE) return "child";
   return age < ADULT_AGE ? "teenager" : "adult";
 }
