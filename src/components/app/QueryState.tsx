@@ -14,7 +14,8 @@ interface QueryStateProps<Data> {
   skeleton?: ReactNode;
   /** Says what needs the connection, when there is no cached data. */
   offlineMessage?: string;
-  children: (data: Data) => ReactNode;
+  /** Omitted by a screen that renders another layout once it has data. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Renders the query's data, cached or fresh; without data, its offline, error or loading state. */
@@ -27,7 +28,7 @@ export function QueryState<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) return children?.(query.data);
   if (!isOnline) {
     return (
       <EmptyState

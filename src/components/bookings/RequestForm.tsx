@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect, useRef } from "react";
-import { Controller, useFormState } from "react-hook-form";
+import { type ReactElement, useEffect } from "react";
+import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
 
 import type { Practice } from "@/api/generated";
 import { Screen, SubmitBar, UnsavedChangesGuard } from "@/components/app";
@@ -9,6 +8,7 @@ import { Checkbox, IconDisc, Row, RowGroup } from "@/components/ui";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useRequestBlocker } from "@/hooks/bookings/useRequestBlocker";
 import { useRequestForm } from "@/hooks/bookings/useRequestForm";
+import { useConsentErrorScroll } from "@/hooks/ui/useConsentErrorScroll";
 
 import { EmailContentOptions } from "./EmailContentOptions";
 import { NoteField } from "./NoteField";
@@ -27,20 +27,13 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
   const blocker = useRequestBlocker(practice);
   const form = useRequestForm(practice.id, reportId);
   const { control, draft, isSending, isQueued, error, submitRequest } = form;
-  const { errors, submitCount } = useFormState({ control });
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useConsentErrorScroll(control, "hasConsent");
   // The request that was just queued is itself a blocker.
   const isBlocked = blocker !== null && !isQueued;
-  // react-hook-form focuses an invalid note, which scrolls it into view.
-  const isOnlyConsentMissing = Boolean(errors.hasConsent) && !errors.note;
-
-  useEffect(() => {
-    if (isOnlyConsentMissing) scrollRef.current?.scrollToEnd();
-  }, [isOnlyConsentMissing, submitCount]);
 
   useEffect(() => {
     if (isBlocked) scrollRef.current?.scrollTo({ y: 0 });
-  }, [isBlocked]);
+  }, [isBlocked, scrollRef]);
 
   const submitBar = (
     <SubmitBar

@@ -16,9 +16,7 @@ export function RequestScreen(): ReactElement {
   if (query.data) return <RequestForm header={header} practice={query.data} reportId={reportId} />;
   return (
     <Screen header={header}>
-      <QueryState query={query} offlineMessage={t("submitOffline")}>
-        {() => null}
-      </QueryState>
+      <QueryState query={query} offlineMessage={t("submitOffline")} />
     </Screen>
   );
 }

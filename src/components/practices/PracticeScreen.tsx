@@ -36,9 +36,7 @@ export function PracticeScreen(): ReactElement {
           action={{ label: t("notFoundAction"), onPress: () => router.dismissTo("/clinics") }}
         />
       ) : (
-        <QueryState query={query} skeleton={SKELETON} offlineMessage={t("offlineMessage")}>
-          {() => null}
-        </QueryState>
+        <QueryState query={query} skeleton={SKELETON} offlineMessage={t("offlineMessage")} />
       )}
     </Screen>
   );

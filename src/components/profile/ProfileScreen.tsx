@@ -55,7 +55,7 @@ export function ProfileScreen(): ReactElement {
   if (accountQuery.data) return <ProfileEditor account={accountQuery.data} />;
   return (
     <Screen header={<ScreenHeader title={t("title")} />}>
-      <QueryState query={accountQuery}>{() => null}</QueryState>
+      <QueryState query={accountQuery} />
     </Screen>
   );
 }

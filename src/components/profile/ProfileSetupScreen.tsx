@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import type { Account } from "@/api/generated";
 import { Screen, ScreenTitle, SubmitBar } from "@/components/app";
@@ -9,6 +9,7 @@ import { Button } from "@/components/ui";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useProfileForm } from "@/hooks/account/useProfileForm";
 import { useSignOut } from "@/hooks/auth/useSignOut";
+import { useConsentErrorScroll } from "@/hooks/ui/useConsentErrorScroll";
 
 import { ProfileFields } from "./ProfileFields";
 
@@ -16,14 +17,7 @@ function ProfileSetupForm({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation(["profile", "common"]);
   const { form, submitProfile, isSaving, saveError } = useProfileForm(account);
   const signOut = useSignOut();
-  const scrollRef = useRef<ScrollView>(null);
-
-  // An invalid text field scrolls into view by taking focus, which a checkbox cannot.
-  const { errors, submitCount } = form.formState;
-  const isOnlyConsentMissing = Object.keys(errors).join() === "hasHealthDataConsent";
-  useEffect(() => {
-    if (isOnlyConsentMissing) scrollRef.current?.scrollToEnd();
-  }, [isOnlyConsentMissing, submitCount]);
+  const scrollRef = useConsentErrorScroll(form.control, "hasHealthDataConsent");
 
   return (
     <Screen

@@ -25,9 +25,7 @@ export function QuestionnaireScreen(): ReactElement {
   if (questionsQuery.data) return <QuestionStep questions={questionsQuery.data} />;
   return (
     <Screen header={<StepHeader title={t("title")} />}>
-      <QueryState query={questionsQuery} skeleton={SKELETON} offlineMessage={t("offline")}>
-        {() => null}
-      </QueryState>
+      <QueryState query={questionsQuery} skeleton={SKELETON} offlineMessage={t("offline")} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button, IconDisc, Sheet, Text } from "@/components/ui";
+import { Button, Sheet, SheetHeading } from "@/components/ui";
 import { formatLongDate } from "@/helpers/dates/formatDate";
 
 interface AllowanceUsedSheetProps {
@@ -27,15 +26,11 @@ export function AllowanceUsedSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t("title")} isTitleHidden>
-      <View className="items-center gap-2 pb-1">
-        <IconDisc icon="calendar" size="large" />
-        <Text role="heading" variant="heading" className="text-center">
-          {t("title")}
-        </Text>
-        <Text color="muted" className="text-center">
-          {t("message", { date: formatLongDate(resetDate) })}
-        </Text>
-      </View>
+      <SheetHeading
+        icon="calendar"
+        title={t("title")}
+        message={t("message", { date: formatLongDate(resetDate) })}
+      />
       <Button label={t("close")} onPress={onClose} />
       <Button
         label={t("urgentHelp")}

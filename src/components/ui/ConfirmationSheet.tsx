@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "./Button";
-import { IconDisc } from "./IconDisc";
 import type { IconName } from "./iconSymbols";
 import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
-import { Text } from "./Text";
+import { SheetHeading } from "./SheetHeading";
 
 interface ConfirmationSheetProps {
   isOpen: boolean;
@@ -41,15 +39,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden isDismissible={!isBusy}>
-      <View className="items-center gap-2 pb-1">
-        <IconDisc icon={icon} tone={tone} size="large" />
-        <Text role="heading" variant="heading" className="text-center">
-          {title}
-        </Text>
-        <Text color="muted" className="text-center">
-          {message}
-        </Text>
-      </View>
+      <SheetHeading icon={icon} tone={tone} title={title} message={message} />
       {children}
       {error ? <Notice isAlert tone="concern" message={error} /> : null}
       <Button label={confirmLabel} tone={tone} isBusy={isBusy} onPress={() => onConfirm()} />

@@ -22,6 +22,7 @@ export { SearchField } from "./SearchField";
 export { SectionHeading } from "./SectionHeading";
 export { SelectionMark } from "./SelectionMark";
 export { Sheet } from "./Sheet";
+export { SheetHeading } from "./SheetHeading";
 export { Skeleton } from "./Skeleton";
 export { Spinner } from "./Spinner";
 export { Surface } from "./Surface";
