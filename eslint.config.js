@@ -29,10 +29,19 @@ module.exports = defineConfig([
         {
           zones: [
             { target: ["./src", "./index.tsx"], from: ["./dev", "./test", "./e2e", "./server"] },
+            { target: "./src/!(app|components)/**", from: ["./src/app", "./src/components"] },
+            {
+              target: "./src/{api,helpers,services,stores}/**",
+              from: ["./src/hooks", "./src/providers"],
+            },
           ],
         },
       ],
     },
+  },
+  {
+    files: ["src/helpers/**"],
+    rules: { "no-restricted-imports": ["error", "react", "react-native"] },
   },
   {
     // jest.mock factories and NativeWind's untyped preset load through require().

@@ -3,18 +3,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getErrorMessage } from "@/api/errorMessages";
-import { type BookingRequest, resendBooking } from "@/api/generated";
+import type { BookingRequest } from "@/api/generated";
 import { Button, Divider, FieldError, Text } from "@/components/ui";
-import { useQueueBooking } from "@/hooks/bookings/useQueueBooking";
+import { useResendBooking } from "@/hooks/bookings/useResendBooking";
 import { useIsOnline } from "@/hooks/network/useIsOnline";
 
 export function ResendAction({ booking }: { booking: BookingRequest }): ReactElement {
   const { t } = useTranslation("bookings", { keyPrefix: "list" });
   const isOnline = useIsOnline();
-  const { id, practiceId, practiceName } = booking;
-  const { queueBooking, isPending, error } = useQueueBooking(practiceId, () =>
-    resendBooking({ path: { id } }),
-  );
+  const { practiceName } = booking;
+  const { queueBooking, isPending, error } = useResendBooking(booking);
   return (
     <View className="mt-3 gap-2">
       <Divider isDashed className="mb-1" />

@@ -7,8 +7,8 @@ import { StepHeader } from "@/components/questionnaire/StepHeader";
 import { Button, Notice, Text } from "@/components/ui";
 import { PHOTO_SLOTS } from "@/helpers/capture/draftPhotos";
 import { returnToQuestions } from "@/hooks/capture/photoNavigation";
-import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useIsShortScreen } from "@/hooks/ui/useIsShortScreen";
 
 import { PhotoTips } from "./PhotoTips";
 import { SlotDrawing } from "./SlotDrawing";

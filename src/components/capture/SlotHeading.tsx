@@ -5,8 +5,8 @@ import { View } from "react-native";
 import type { PhotoSlot } from "@/api/generated";
 import { Text } from "@/components/ui";
 import type { DraftPhoto } from "@/helpers/capture/draftPhotos";
-import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useIsShortScreen } from "@/hooks/ui/useIsShortScreen";
 
 interface SlotHeadingProps {
   slot: PhotoSlot;

@@ -1,18 +1,15 @@
-import { useIsFetching } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import type { Place, Priority, Treatment } from "@/api/generated";
-import { PlaceSearchTextSchema } from "@/api/generated/schemas.gen";
-import { queryKeys } from "@/api/queryKeys";
 import { Screen, ScreenHeader, ScreenTitle } from "@/components/app";
 import { SearchHint } from "@/components/search/SearchHint";
 import { EmptyState, FieldError, SearchField } from "@/components/ui";
 import { useMatchCriteriaForm } from "@/hooks/matches/useMatchCriteriaForm";
+import { usePlaceSearchInput } from "@/hooks/matches/usePlaceSearch";
 import { useIsOnline } from "@/hooks/network/useIsOnline";
-import { useSearchInput } from "@/hooks/search/useSearchInput";
 
 import { LocationActionBar } from "./LocationActionBar";
 import { PlaceCard } from "./PlaceCard";
@@ -25,9 +22,7 @@ export function LocationScreen(): ReactElement {
   const { id: reportId } = useLocalSearchParams<{ id: string }>();
   const isOnline = useIsOnline();
   const form = useMatchCriteriaForm(reportId);
-  const { searchText, status, minLength, clearText, fieldProps } =
-    useSearchInput(PlaceSearchTextSchema);
-  const isFetching = useIsFetching({ queryKey: queryKeys.places(searchText) }) > 0;
+  const { searchText, status, minLength, clearText, fieldProps } = usePlaceSearchInput();
   const [isTreatmentSheetOpen, setIsTreatmentSheetOpen] = useState(false);
   const confirmablePlace = status === "empty" ? form.place : null;
 
@@ -64,7 +59,6 @@ export function LocationScreen(): ReactElement {
         autoCapitalize="words"
         // The placeholder is clipped beyond this on a 320-point screen.
         maxFontSizeMultiplier={1.75}
-        isBusy={isFetching}
         {...fieldProps}
       />
       {!isOnline && <SearchHint message={t("offlineMessage")} />}

@@ -1,14 +1,11 @@
-import { useIsFetching } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PracticeSearchTextSchema } from "@/api/generated/schemas.gen";
-import { queryKeys } from "@/api/queryKeys";
 import { Screen, ScreenTitle } from "@/components/app";
 import { SearchHint } from "@/components/search/SearchHint";
 import { EmptyState, SearchField } from "@/components/ui";
 import { useIsOnline } from "@/hooks/network/useIsOnline";
-import { useSearchInput } from "@/hooks/search/useSearchInput";
+import { usePracticeSearchInput } from "@/hooks/practices/usePracticeSearch";
 
 import { MatchesPrompt } from "./MatchesPrompt";
 import { PracticeSearchResults } from "./PracticeSearchResults";
@@ -16,8 +13,7 @@ import { PracticeSearchResults } from "./PracticeSearchResults";
 export function ClinicsScreen(): ReactElement {
   const { t } = useTranslation("practices");
   const isOnline = useIsOnline();
-  const { searchText, status, minLength, fieldProps } = useSearchInput(PracticeSearchTextSchema);
-  const isFetching = useIsFetching({ queryKey: queryKeys.practiceSearch(searchText) }) > 0;
+  const { searchText, status, minLength, fieldProps } = usePracticeSearchInput();
 
   function renderContent(): ReactElement {
     if (!isOnline) {
@@ -43,7 +39,6 @@ export function ClinicsScreen(): ReactElement {
         label={t("search.label")}
         placeholder={t("search.label")}
         autoCapitalize="words"
-        isBusy={isFetching}
         {...fieldProps}
       />
       {renderContent()}

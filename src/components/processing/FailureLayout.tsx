@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { ActionBar, Screen } from "@/components/app";
 import { StepHeader } from "@/components/questionnaire/StepHeader";
 import { IconDisc, type IconName, Pill, Text } from "@/components/ui";
-import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useIsShortScreen } from "@/hooks/ui/useIsShortScreen";
 import type { Tone } from "@/tokens/tones";
 
 interface FailureLayoutProps {

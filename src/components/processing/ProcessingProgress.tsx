@@ -12,7 +12,7 @@ import {
 } from "@/helpers/processing/submissionProgress";
 import { useAnimatedCount } from "@/hooks/processing/useAnimatedCount";
 import { useActiveDraft } from "@/hooks/questionnaire/useActiveDraft";
-import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
+import { useIsShortScreen } from "@/hooks/ui/useIsShortScreen";
 
 import { StageList } from "./StageList";
 

@@ -4,7 +4,7 @@ import { twMerge } from "tailwind-merge";
 
 import type { QuestionOption } from "@/api/generated";
 import { SelectionMark, Text } from "@/components/ui";
-import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
+import { useIsShortScreen } from "@/hooks/ui/useIsShortScreen";
 
 interface OptionCardProps {
   option: QuestionOption;

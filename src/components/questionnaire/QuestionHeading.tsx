@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { Question } from "@/api/generated";
 import { IconDisc, type IconName, Text } from "@/components/ui";
-import { useIsShortScreen } from "@/hooks/questionnaire/useIsShortScreen";
+import { useIsShortScreen } from "@/hooks/ui/useIsShortScreen";
 
 /** Keyed by question id. Any other question has the tooth icon. */
 const QUESTION_ICONS: Record<string, IconName> = {

@@ -6,7 +6,7 @@ import { queryKeys } from "@/api/queryKeys";
 import { useServices } from "@/services/services";
 import { showToast } from "@/stores/toastStore";
 
-interface BookingMutation<Input> {
+export interface BookingMutation<Input> {
   /** Does nothing while a call for the same practice is in flight. */
   queueBooking: (input: Input) => void;
   isPending: boolean;

@@ -5,7 +5,7 @@ import {
   UPLOAD_FORMAT,
 } from "@/helpers/capture/jpegFormats";
 import { findQualityIssue, type QualityIssue } from "@/helpers/capture/photoQuality";
-import { applyTimeout } from "@/helpers/capture/timers";
+import { applyTimeout } from "@/helpers/timing/timers";
 import type { CameraHandle, Picture } from "@/services/camera";
 import type { Services } from "@/services/services";
 

@@ -1,7 +1,7 @@
 import { isTransientError } from "@/api/apiError";
 import { getReport, type Report } from "@/api/generated";
-import { waitForMs } from "@/helpers/capture/timers";
 import { SubmissionError } from "@/helpers/processing/submissionFailure";
+import { waitForMs } from "@/helpers/timing/timers";
 
 export const REPORT_POLL_TIMEOUT_MS = 90_000;
 const FAST_POLL_DURATION_MS = 15_000;

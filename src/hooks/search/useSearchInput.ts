@@ -1,3 +1,4 @@
+import { type QueryKey, useIsFetching } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useIsOnline } from "@/hooks/network/useIsOnline";
@@ -7,7 +8,7 @@ interface LengthLimits {
   maxLength?: number;
 }
 
-interface SearchInput {
+export interface SearchInput {
   /** The typed text, trimmed and with single spaces. */
   searchText: string;
   status: "empty" | "tooShort" | "searchable";
@@ -19,14 +20,19 @@ interface SearchInput {
     onChangeText: (text: string) => void;
     maxLength: number | undefined;
     editable: boolean;
+    isBusy: boolean;
   };
 }
 
 /** Holds a search field's text, within the length limits of the query parameter's JSON Schema. */
-export function useSearchInput({ minLength = 1, maxLength }: LengthLimits): SearchInput {
+export function useSearchInput(
+  { minLength = 1, maxLength }: LengthLimits,
+  getQueryKey: (searchText: string) => QueryKey,
+): SearchInput {
   const [value, setValue] = useState("");
   const isOnline = useIsOnline();
   const searchText = value.replace(/\s+/g, " ").trim();
+  const isBusy = useIsFetching({ queryKey: getQueryKey(searchText) }) > 0;
 
   function getStatus(): SearchInput["status"] {
     if (searchText === "") return "empty";
@@ -38,6 +44,6 @@ export function useSearchInput({ minLength = 1, maxLength }: LengthLimits): Sear
     status: getStatus(),
     minLength,
     clearText: () => setValue(""),
-    fieldProps: { value, onChangeText: setValue, maxLength, editable: isOnline },
+    fieldProps: { value, onChangeText: setValue, maxLength, editable: isOnline, isBusy },
   };
 }

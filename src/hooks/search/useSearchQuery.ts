@@ -5,6 +5,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { waitForMs } from "@/helpers/timing/timers";
+
 const DEBOUNCE_DELAY_MS = 150;
 
 /**
@@ -19,7 +21,7 @@ export function useSearchQuery<Result>(
     queryKey,
     queryFn: async ({ signal }) => {
       // A change of queryKey during the delay aborts signal, and axios then sends nothing.
-      await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
+      await waitForMs(DEBOUNCE_DELAY_MS);
       return (await sendRequest(signal)).data;
     },
     placeholderData: keepPreviousData,
