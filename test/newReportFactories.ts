@@ -29,7 +29,7 @@ export const CONCERNS_QUESTION: Question = {
 };
 
 /** Builds a confirmed photo whose file is named after `slot`. */
-export function buildDraftPhoto(slot: PhotoSlot, overrides: Partial<DraftPhoto> = {}): DraftPhoto {
+function buildDraftPhoto(slot: PhotoSlot, overrides: Partial<DraftPhoto> = {}): DraftPhoto {
   return { ...EMPTY_PHOTOS[slot], fileName: `${slot}.jpg`, isConfirmed: true, ...overrides };
 }
 

@@ -4,8 +4,6 @@ export const queryKeys = {
   reports: ["reports"],
   bookings: ["bookings"],
   cameraPermission: ["cameraPermission"],
-  /** One report in any status. Ready reports are stored offline through `reports`. */
-  report: (reportId: string) => ["report", reportId] as const,
   places: (searchText: string) => ["places", searchText] as const,
   matches: (reportId: string) => ["matches", reportId] as const,
   practiceSearch: (name: string) => ["practiceSearch", name] as const,

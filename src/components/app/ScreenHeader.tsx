@@ -7,7 +7,7 @@ import { useGoBack } from "@/hooks/ui/useGoBack";
 
 interface ScreenHeaderProps {
   title?: string;
-  leading?: "back" | "close" | "none";
+  leading?: "back" | "none";
   /** Defaults to navigating back. */
   onLeadingPress?: () => void;
   /** Usually one IconButton. */

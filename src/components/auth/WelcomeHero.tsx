@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Logo } from "@/components/app/Logo";
-import { ARCH_ASPECT_RATIO, ArchIllustration } from "@/components/teeth/ArchIllustration";
+import { ArchIllustration } from "@/components/teeth/ArchIllustration";
 import { Text } from "@/components/ui";
+import { ARCH_ASPECT_RATIO } from "@/helpers/teeth/mapGeometry";
 
 /** The height of the name, the tagline and the spacing around them. */
 const TEXT_HEIGHT = 140;

@@ -18,7 +18,6 @@ import { Paths } from "./Paths";
 
 const WELCOME_WATCH_FDI = 16;
 
-export { ARCH_ASPECT_RATIO };
 export const ARCH_TOOTH_COUNT = ARCH_FDI_NUMBERS.upper.length;
 
 type ArchVariant = "welcome" | "hero" | "processing" | "guide";

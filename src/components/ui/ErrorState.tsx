@@ -9,10 +9,9 @@ interface ErrorStateProps {
   title?: string;
   message: string;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
-export function ErrorState({ title, message, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(message);
   return (
@@ -24,7 +23,6 @@ export function ErrorState({ title, message, onRetry, isRetrying }: ErrorStatePr
       action={{
         label: t("actions.retry"),
         icon: "refresh",
-        isBusy: isRetrying,
         onPress: () => onRetry(),
       }}
     />

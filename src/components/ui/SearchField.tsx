@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { twMerge } from "tailwind-merge";
@@ -15,7 +15,6 @@ interface SearchFieldProps extends TextInputProps {
   value: string;
   onChangeText: (text: string) => void;
   isBusy?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({

@@ -10,23 +10,15 @@ interface SwitchProps {
   description?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  className?: string;
 }
 
 /** The platform's switch at the end of a labelled row. */
-export function Switch({
-  label,
-  description,
-  isOn,
-  onChange,
-  className,
-}: SwitchProps): ReactElement {
+export function Switch({ label, description, isOn, onChange }: SwitchProps): ReactElement {
   const colors = useColors();
   return (
     <Row
       title={label}
       description={description}
-      className={className}
       trailing={
         <NativeSwitch
           accessibilityLabel={label}

@@ -2,7 +2,6 @@ import type { AndroidSymbol, SFSymbol } from "expo-symbols";
 
 /** Maps each icon name to `[SF Symbol, Material Symbol]`. */
 export const ICON_SYMBOLS = {
-  add: ["plus", "add"],
   alert: ["exclamationmark.circle", "error"],
   appearance: ["circle.lefthalf.filled", "contrast"],
   back: ["chevron.left", "arrow_back"],
@@ -48,7 +47,6 @@ export const ICON_SYMBOLS = {
   moon: ["moon", "dark_mode"],
   more: ["ellipsis", "more_horiz"],
   offline: ["wifi.slash", "wifi_off"],
-  pdf: ["doc.richtext", "picture_as_pdf"],
   person: ["person", "person"],
   phone: ["phone.fill", "call"],
   pin: ["mappin.and.ellipse", "location_on"],
@@ -69,12 +67,10 @@ export const ICON_SYMBOLS = {
   sun: ["sun.max", "light_mode"],
   target: ["scope", "center_focus_strong"],
   timer: ["timer", "timer"],
-  torchOff: ["flashlight.off.fill", "flashlight_off"],
   torchOn: ["flashlight.on.fill", "flashlight_on"],
   trendDown: ["chart.line.downtrend.xyaxis", "trending_down"],
   trendFlat: ["chart.line.flattrend.xyaxis", "trending_flat"],
   trendUp: ["chart.line.uptrend.xyaxis", "trending_up"],
-  upload: ["icloud.and.arrow.up", "cloud_upload"],
   warning: ["exclamationmark.triangle", "warning"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 

@@ -24,11 +24,6 @@ export function formatWeekdayAndDate(date: ConfigType): string {
   return dayjs(date).format("dddd D MMMM");
 }
 
-/** "December" */
-export function formatMonth(date: ConfigType): string {
-  return dayjs(date).format("MMMM");
-}
-
 /** "09:41" */
 export function formatTime(date: ConfigType): string {
   return dayjs(date).format("HH:mm");

@@ -4,7 +4,6 @@ export const common = {
     back: "Back",
     cancel: "Cancel",
     clearSearch: "Clear search",
-    close: "Close",
     continue: "Continue",
     dismiss: "Dismiss",
     done: "Done",
