@@ -16,13 +16,16 @@ it.each([
   ],
   ["an unknown code", { code: "future_code", detail: "Internal detail" }, /^Something went wrong/],
   ["an HTML body", "<h1>Bad Gateway</h1>", /^Something went wrong/],
-])("words an error response with %s", async (_description, body, expectedMessage) => {
-  apiMock.onGet("/account").reply(409, body);
+])(
+  "returns the message for an error response with %s",
+  async (_description, body, expectedMessage) => {
+    apiMock.onGet("/account").reply(409, body);
 
-  expect(await getAccount().catch(getErrorMessage)).toMatch(expectedMessage);
-});
+    expect(await getAccount().catch(getErrorMessage)).toMatch(expectedMessage);
+  },
+);
 
-it("words a timeout as a connection problem", async () => {
+it("returns the connection message for a timeout", async () => {
   apiMock.onGet("/account").timeout();
 
   expect(await getAccount().catch(getErrorMessage)).toMatch(/Check your connection/);

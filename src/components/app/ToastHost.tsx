@@ -17,8 +17,8 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismissToast, TOAST_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    const timerId = setTimeout(dismissToast, TOAST_TIMEOUT_MS);
+    return () => clearTimeout(timerId);
   }, [toast]);
 
   return (

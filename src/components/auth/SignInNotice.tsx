@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui";
 import { useIsOnline } from "@/hooks/network/useIsOnline";
 import { useSessionStore } from "@/stores/sessionStore";
 
-/** Says why the user is not signed in, when there is more to it than a first visit. */
+/** Shows the offline state, the sign-in `error` or the last session's `endReason`, in that order. */
 export function SignInNotice({ error }: { error: Error | null }): ReactElement | null {
   const { t } = useTranslation("auth");
   const isOnline = useIsOnline();

@@ -19,7 +19,7 @@ export function EmailContentOptions({
 }: EmailContentOptionsProps): ReactElement {
   const { t } = useTranslation(["bookings", "common"]);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { report, draft, setIncludeSummary, validateNote } = form;
+  const { report, bookingInput, setIncludeSummary, validateNote } = form;
 
   async function openPreview(): Promise<void> {
     if (await validateNote()) setIsPreviewOpen(true);
@@ -32,7 +32,7 @@ export function EmailContentOptions({
           <Switch
             label={t("form.summaryLabel")}
             description={t("form.summaryDescription", { date: formatDayAndMonth(report.readyAt) })}
-            isOn={draft.includeSummary}
+            isOn={bookingInput.includeSummary}
             onChange={setIncludeSummary}
           />
         )}
@@ -43,7 +43,7 @@ export function EmailContentOptions({
         title={t("preview.title")}
         onClose={() => setIsPreviewOpen(false)}
       >
-        <EmailPreview practiceName={practiceName} draft={draft} />
+        <EmailPreview practiceName={practiceName} bookingInput={bookingInput} />
         <Button
           label={t("common:actions.done")}
           variant="soft"

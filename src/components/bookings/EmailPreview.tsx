@@ -20,15 +20,15 @@ function EmailHeader({ label, value }: { label: string; value: string }): ReactE
 
 interface EmailPreviewProps {
   practiceName: string;
-  draft: BookingPreviewInput;
+  bookingInput: BookingPreviewInput;
 }
 
-/** The exact email that the server would send for `draft`. */
-export function EmailPreview({ practiceName, draft }: EmailPreviewProps): ReactElement {
+/** The exact email that the server would send for `bookingInput`. */
+export function EmailPreview({ practiceName, bookingInput }: EmailPreviewProps): ReactElement {
   const { t } = useTranslation("bookings", { keyPrefix: "preview" });
   return (
     <QueryState
-      query={useBookingPreview(draft)}
+      query={useBookingPreview(bookingInput)}
       skeleton={<Skeleton className="h-96" />}
       offlineMessage={t("offlineMessage")}
     >

@@ -26,7 +26,7 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
   const email = useAccount().data?.email;
   const blocker = useRequestBlocker(practice);
   const form = useRequestForm(practice.id, reportId);
-  const { control, draft, isSending, isQueued, error, submitRequest } = form;
+  const { control, bookingInput, isSending, isQueued, error, submitRequest } = form;
   const scrollRef = useConsentErrorScroll(control, "hasConsent");
   // The request that was just queued is itself a blocker.
   const isBlocked = blocker !== null && !isQueued;
@@ -66,7 +66,7 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
         rules={{ required: true }}
         render={({ field, fieldState }) => (
           <Checkbox
-            label={t(draft.includeSummary ? "consentWithSummary" : "consent", {
+            label={t(bookingInput.includeSummary ? "consentWithSummary" : "consent", {
               practiceName: practice.name,
             })}
             isChecked={field.value}
@@ -75,7 +75,7 @@ export function RequestForm({ header, practice, reportId }: RequestFormProps): R
           />
         )}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={draft.note.trim() !== "" && !isQueued} />
+      <UnsavedChangesGuard hasUnsavedChanges={bookingInput.note.trim() !== "" && !isQueued} />
     </Screen>
   );
 }

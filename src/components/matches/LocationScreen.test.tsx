@@ -51,7 +51,7 @@ describe("place search", () => {
     expect(apiMock.history.get.filter(({ url }) => url?.startsWith("/places"))).toEqual([]);
   });
 
-  it("tells namesakes apart by county", async () => {
+  it("shows the county of places with the same name", async () => {
     await renderLocation();
 
     typePlace("Leed");

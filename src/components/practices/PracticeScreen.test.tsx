@@ -40,7 +40,7 @@ describe("details", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it("words the NHS status for an under-18", async () => {
+  it("shows the NHS status for an under-18", async () => {
     await renderPractice({}, { account: buildAccount({ isMinor: true }) });
 
     expect(screen.getByText("Taking new NHS patients under 18")).toBeOnTheScreen();

@@ -12,7 +12,7 @@ import { useColors } from "@/hooks/ui/useColors";
 
 const PULSE_DURATION_MS = 800;
 
-/** A pulsing placeholder, sized by `className`. Reanimated stills it under reduced motion. */
+/** A pulsing placeholder, sized by `className`. Reanimated stops it under reduced motion. */
 export function Skeleton({ className }: { className?: string }): ReactElement {
   const { divider } = useColors();
   const opacity = useSharedValue(1);

@@ -12,7 +12,7 @@ it.each([
   [74, "same", 4],
   [66, "same", 4],
   [65, "down", 5],
-])("calls a change from 70 to %i %s", (score, direction, points) => {
+])("classifies a change from 70 to %i as %s", (score, direction, points) => {
   expect(getLatestChange([{ score }, { score: 70 }])).toEqual({
     direction,
     points,

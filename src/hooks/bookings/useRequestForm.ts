@@ -26,7 +26,7 @@ export interface RequestFormState {
   /** The report whose summary can be attached: `sourceReportId`'s, or else the latest. */
   report: ReadyReport | undefined;
   /** The current field values, as both the preview and the request send them. */
-  draft: BookingPreviewInput;
+  bookingInput: BookingPreviewInput;
   isSending: boolean;
   isQueued: boolean;
   error: Error | null;
@@ -44,7 +44,12 @@ export function useRequestForm(practiceId: string, sourceReportId?: string): Req
     defaultValues: { note: "", includeSummary: false, hasConsent: false },
   });
   const [note, includeSummary] = useWatch({ control, name: ["note", "includeSummary"] });
-  const draft = { practiceId, reportId: includeSummary ? report?.id : null, note, includeSummary };
+  const bookingInput = {
+    practiceId,
+    reportId: includeSummary ? report?.id : null,
+    note,
+    includeSummary,
+  };
   const {
     queueBooking,
     isPending: isSending,
@@ -69,13 +74,15 @@ export function useRequestForm(practiceId: string, sourceReportId?: string): Req
 
   function submitRequest(): void {
     Keyboard.dismiss();
-    void handleSubmit(({ hasConsent }) => hasConsent && queueBooking({ ...draft, hasConsent }))();
+    void handleSubmit(
+      ({ hasConsent }) => hasConsent && queueBooking({ ...bookingInput, hasConsent }),
+    )();
   }
 
   return {
     control,
     report,
-    draft,
+    bookingInput,
     isSending,
     isQueued,
     error,

@@ -16,7 +16,7 @@ import { submitDraft } from "./submitDraft";
 
 const UPLOADED = { isUploaded: true };
 const ALL_UPLOADED = { front: UPLOADED, upper: UPLOADED, lower: UPLOADED };
-const USED_ANYWAY = { issue: "blurred", rejectionCount: 2 } as const;
+const CONFIRMED_WITH_ISSUE = { issue: "blurred", rejectionCount: 2 } as const;
 
 beforeAll(() => {
   configureHttpClient({ apiUrl: "", getSessionToken: () => "token", onSessionRejected: jest.fn() });
@@ -101,7 +101,7 @@ it("uploads a retaken photo before the missing one that starts the job", async (
 it("uploads a photo that the phone rejected, and skips nothing when the server accepts it", async () => {
   mockReportServer();
 
-  await runSubmission(buildCompleteDraft({}, { upper: USED_ANYWAY }));
+  await runSubmission(buildCompleteDraft({}, { upper: CONFIRMED_WITH_ISSUE }));
 
   expect(listUploadRequestSlots()).toContain("upper");
   expect(getRequestBodies("post", "/reports")).toEqual([
@@ -112,7 +112,7 @@ it("uploads a photo that the phone rejected, and skips nothing when the server a
 it("skips a photo that the user went on with when the server also rejects it", async () => {
   mockReportServer({ unusablePhotos: [{ slot: "upper", reason: "blurred" }] });
 
-  await runSubmission(buildCompleteDraft({}, { upper: USED_ANYWAY }));
+  await runSubmission(buildCompleteDraft({}, { upper: CONFIRMED_WITH_ISSUE }));
 
   expect(getRequestBodies("post", "/reports").at(-1)).toMatchObject({ skipUnusablePhotos: true });
 });

@@ -37,7 +37,7 @@ async function saveAnswers({ signal }: SubmissionContext): Promise<string> {
   return questionnaire.id;
 }
 
-async function openReport(
+async function startOrResumeReport(
   context: SubmissionContext,
   { skipUnusablePhotos }: { skipUnusablePhotos?: true } = {},
 ): Promise<Report> {
@@ -74,14 +74,17 @@ function assertSkipAgreed(rejectedPhotos: RejectedPhoto[]): void {
 }
 
 async function generateReport(context: SubmissionContext): Promise<ReadyReport> {
-  let report = await openReport(context);
+  let report = await startOrResumeReport(context);
   if (report.status === "draft" || report.status === "failed")
     report = await uploadPhotos(context, report);
   report = await waitForResult(context, report);
 
   if (report.status === "failed" && report.failure?.code === "photos_unusable") {
     assertSkipAgreed(report.failure.slots);
-    report = await waitForResult(context, await openReport(context, { skipUnusablePhotos: true }));
+    report = await waitForResult(
+      context,
+      await startOrResumeReport(context, { skipUnusablePhotos: true }),
+    );
   }
   if (report.status === "ready") return report;
   throw new SubmissionError(report.failure?.code === "allowance_used" ? "allowance" : "server");

@@ -9,10 +9,10 @@ export function useCurrentTime(): Dayjs {
   const [now, setNow] = useState(() => dayjs());
   useEffect(() => {
     const updateTime = (): void => setNow(dayjs());
-    const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
+    const timerId = setInterval(updateTime, UPDATE_INTERVAL_MS);
     const subscription = AppState.addEventListener("change", updateTime);
     return () => {
-      clearInterval(timer);
+      clearInterval(timerId);
       subscription.remove();
     };
   }, []);
