@@ -1,16 +1,14 @@
 import { Argument, Command, InvalidArgumentError } from "commander";
-import pg from "pg";
 import { z } from "zod";
 import { readDatabaseUrl } from "../config.ts";
-import { assertDatabaseReachable, createDatabase, createPool } from "../db/database.ts";
+import { createDatabase, createPool } from "../db/database.ts";
+import { assertDatabaseMigrated } from "../db/migrateDatabase.ts";
 import { ImportLog } from "../features/imports/importLog.ts";
 import { IMPORT_FORMATS, runImport, type ImportFormat } from "../features/imports/runImport.ts";
 import { loadBundledGazetteer } from "../features/places/loadBundledGazetteer.ts";
 import { createLogger } from "../logger.ts";
 import { getUkDate } from "../time/ukCalendar.ts";
 import { runCommand } from "./runCommand.ts";
-
-const UNDEFINED_TABLE_SQLSTATE = "42P01";
 
 interface CommandOptions {
   date?: string;
@@ -28,7 +26,7 @@ async function importFiles(
   options: CommandOptions,
 ): Promise<void> {
   const databaseUrl = readDatabaseUrl(process.env);
-  await assertDatabaseReachable(databaseUrl);
+  await assertDatabaseMigrated(databaseUrl);
   const db = createDatabase(createPool(databaseUrl, createLogger("warn")));
   try {
     await loadBundledGazetteer(db);
@@ -41,10 +39,7 @@ async function importFiles(
     });
     console.log(summary);
   } catch (error) {
-    const isUnmigrated =
-      error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE;
-    const cause = isUnmigrated ? 'Run "npm run migrate" first' : (error as Error).message;
-    throw new Error(`Nothing was imported. ${cause}`, { cause: error });
+    throw new Error(`Nothing was imported. ${(error as Error).message}`, { cause: error });
   } finally {
     await db.destroy();
   }
@@ -55,7 +50,7 @@ const command = new Command("npm run import --")
   .addArgument(new Argument("<format>", "the kind of file").choices(IMPORT_FORMATS))
   .argument("<file...>", "plain, .gz or .zip")
   .option("--date <YYYY-MM-DD>", "the date on which NHS files were downloaded", parseDateOption)
-  .option("--allow-shrink", "accept a file much shorter than its previous edition", false)
+  .option("--allow-shrink", "accept a file that looks truncated", false)
   .action(importFiles);
 
 await runCommand(() => command.parseAsync());

@@ -52,7 +52,8 @@ export async function createFileImporter(db: Database) {
     return runImport(db, format, {
       paths,
       currentDate: CURRENT_DATE,
-      allowsShrink: false,
+      // Fixtures are far shorter than the published files.
+      allowsShrink: true,
       log,
       ...input,
     });
