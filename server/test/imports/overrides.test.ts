@@ -4,6 +4,7 @@ import {
   buildCqcFile,
   buildDentistsFile,
   buildOverridesFile,
+  CQC_ID,
 } from "./fixtures.ts";
 import { createImportHarness, CURRENT_DATE } from "./importHarness.ts";
 
@@ -47,10 +48,37 @@ it("sets every documented column", async () => {
   ]);
 });
 
+it("reads treatments written one to a line", async () => {
+  await importOverrides({ treatments: "Checkups\nCrowns & Bridges\nimplant" });
+
+  expect(await listOpenPractices()).toMatchObject([
+    { treatments: ["Check-ups", "Crowns and bridges", "Implants"] },
+  ]);
+});
+
 it("accepts any register id of a merged practice", async () => {
   await importOverrides({ practice_id: "1-102", google_rating: "4" });
 
   expect(await listOpenPractices()).toMatchObject([{ id: "1-101", googleRating: 4 }]);
+});
+
+it.each([
+  ["1-101", "1-102"],
+  ["1-102", "1-101"],
+])("replaces an override under id %s by a later one under id %s", async (earlierId, laterId) => {
+  await importOverrides({ practice_id: earlierId, booking_email: "old@example.com" });
+
+  await importOverrides({ practice_id: laterId, booking_email: "new@example.com" });
+
+  expect(await listOpenPractices()).toMatchObject([{ bookingEmail: "new@example.com" }]);
+});
+
+it("ignores the letter case of an id", async () => {
+  await importFiles("cqc", buildCqcFile([{ [CQC_ID]: "RA90J", Name: "Willow Dental" }]));
+
+  await importOverrides({ practice_id: "Ra90j", google_rating: "4" });
+
+  expect(await listOpenPractices()).toMatchObject([{ id: "RA90J", googleRating: 4 }]);
 });
 
 it('removes the value of another source for "none"', async () => {
@@ -112,6 +140,10 @@ it("rejects a misspelt heading", async () => {
   await expect(importOverrides({ boking_email: "desk@example.com" })).rejects.toThrow(
     "has the unknown column boking_email",
   );
+});
+
+it("rejects a file that has ids and no column to import", async () => {
+  await expect(importOverrides({ name: "Park Dental" })).rejects.toThrow("no column to import");
 });
 
 it("rejects two different rows for one practice", async () => {

@@ -62,18 +62,29 @@ describe("parseWeeklyHours", () => {
     ["Monday: 9.00 – 13.00, 14.00 – 17.30", ["1 09:00-13:00", "1 14:00-17:30"]],
     ["Wed, Fri 9am to 12:30pm; Sun closed", ["3 09:00-12:30", "5 09:00-12:30"]],
     ["Sat-Sun 00:00-24:00", ["0 00:00-24:00", "6 00:00-24:00"]],
+    ["Mon 9-5", ["1 09:00-17:00"]],
+    ["Mon 0830-1730", ["1 08:30-17:30"]],
+    ["Mon 9:00-12:30, 1:30-5:00", ["1 09:00-12:30", "1 13:30-17:00"]],
+    ["Mon 2:00-5:30pm", ["1 14:00-17:30"]],
+    ["Mon 9am-5pm Sat and Sun 10am-1pm", ["0 10:00-13:00", "1 09:00-17:00", "6 10:00-13:00"]],
+    ["Mon-Wed 09:00-17:00; Tue closed", ["1 09:00-17:00", "3 09:00-17:00"]],
   ])("parses %s", (text, expected) => {
     const hours = parseWeeklyHours(text);
 
     expect(hours?.map(({ day, open, close }) => `${day} ${open}-${close}`)).toEqual(expected);
   });
 
-  it.each(["09:00-17:00", "Mon", "Mon 9-5", "Mon 9:00-5:30", "Mon 09:00-25:00", "Mun 09:00-17:00"])(
-    "rejects %s",
-    (text) => {
-      expect(parseWeeklyHours(text)).toBeUndefined();
-    },
-  );
+  it.each([
+    "09:00-17:00",
+    "Mon",
+    "Mon 8-7",
+    "Mon 9-5, closed Tue, Wed 9-1",
+    "Mon-Fri 09:00-17:00; Fri 09:00-13:00",
+    "Mon 09:00-25:00",
+    "Mun 09:00-17:00",
+  ])("rejects %s", (text) => {
+    expect(parseWeeklyHours(text)).toBeUndefined();
+  });
 });
 
 describe("parseDateColumn", () => {
@@ -82,6 +93,7 @@ describe("parseDateColumn", () => {
     [["2026-07-01 00:00:00"]],
     [["1 July 2026"]],
     [["01-JUL-26"]],
+    [["1 Jul 2026", "2026-07-02", "13/07/2026"]],
     [["01/07/2026", "13/07/2026"]],
     [["7/1/2026", "7/13/2026"]],
   ])("reads the first of %j as 1 July", (values) => {

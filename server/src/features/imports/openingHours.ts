@@ -2,6 +2,7 @@ import { sortBy } from "es-toolkit";
 import type { OpeningInterval } from "../practices/schemas.ts";
 
 const DAY_NAMES = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
+const TIME_PATTERN = /^(\d{1,2})(?:[:.]?([0-5]\d))? ?(am|pm)?$/;
 
 /** Accepts a day's name or its first three or more letters. Sunday is 0. */
 export function parseDay(text: string): number | undefined {
@@ -33,12 +34,14 @@ export function mergeIntervals(intervals: OpeningInterval[]): OpeningInterval[] 
   return merged;
 }
 
-/** Converts "9:00", "09.00", "9am" or "5:30 pm" to HH:MM. */
+/** Converts "9", "09.00", "0900", "9am" or "5:30 pm" to HH:MM. */
 function parseTime(text: string): string | undefined {
-  const [, hourText, minutes, period] =
-    /^(\d{1,2})(?:[:.]([0-5]\d))? ?(am|pm)?$/.exec(text.trim().toLowerCase()) ?? [];
-  if (!minutes && !period) return undefined;
+  const [, hourText, minutes = "00", typedPeriod] =
+    TIME_PATTERN.exec(text.trim().toLowerCase()) ?? [];
+  if (!hourText) return undefined;
+  // No practice opens or closes at "1:30" in the night; 24-hour time would write that as "01:30".
+  const period = typedPeriod ?? (/^[1-6]$/.test(hourText) ? "pm" : undefined);
   const hour = period ? (Number(hourText) % 12) + (period === "pm" ? 12 : 0) : Number(hourText);
-  const time = `${String(hour).padStart(2, "0")}:${minutes ?? "00"}`;
+  const time = `${String(hour).padStart(2, "0")}:${minutes}`;
   return time <= "24:00" && Number(hourText) <= (period ? 12 : 24) ? time : undefined;
 }

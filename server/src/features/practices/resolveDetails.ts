@@ -23,23 +23,33 @@ export async function resolveDetails(
     }
   }
 
-  const practiceIdByAnyId = new Map([
-    ...entries.flatMap((entry) => entry.registerIds.map((id) => [id, entry.practiceId] as const)),
-    ...entries.map((entry) => [entry.practiceId, entry.practiceId] as const),
-  ]);
+  const findPracticeId = createPracticeIdLookup(entries);
   const overrides = await db.selectFrom("practiceOverrides").selectAll().execute();
   // An override under the practice's own id wins over one under another of its register ids.
   const sortedOverrides = sortBy(overrides, [
-    ({ practiceId }) => practiceIdByAnyId.get(practiceId) === practiceId,
+    ({ practiceId }) => findPracticeId(practiceId) === practiceId,
     "practiceId",
   ]);
   const unmatchedOverrideIds: string[] = [];
   for (const override of sortedOverrides) {
-    const id = practiceIdByAnyId.get(override.practiceId);
+    const id = findPracticeId(override.practiceId);
     if (id) detailsByPracticeId.set(id, { ...detailsByPracticeId.get(id), ...override.details });
     else unmatchedOverrideIds.push(override.practiceId);
   }
   return { detailsByPracticeId, nhsJoins, unmatchedOverrideIds };
+}
+
+/** The lookup accepts a practice's own id or any of its register ids, in any letter case. */
+export function createPracticeIdLookup(
+  entries: Pick<RegisterEntry, "practiceId" | "registerIds">[],
+): (id: string) => string | undefined {
+  const practiceIdByKey = new Map([
+    ...entries.flatMap(({ registerIds, practiceId }) =>
+      registerIds.map((id) => [id.toLowerCase(), practiceId] as const),
+    ),
+    ...entries.map(({ practiceId }) => [practiceId.toLowerCase(), practiceId] as const),
+  ]);
+  return (id) => practiceIdByKey.get(id.toLowerCase());
 }
 
 async function loadNhsRecords(db: Database): Promise<NhsRecord[]> {

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
-import { capitalize, isEqual, uniq } from "es-toolkit";
+import { capitalize, isEqual, partition, uniq } from "es-toolkit";
 
 dayjs.extend(customParseFormat);
 
@@ -15,13 +15,21 @@ const DATE_FORMATS = [
   "D MMM YY",
   "MMM D YYYY",
 ];
+const NUMERIC_DAY_AND_MONTH_PATTERN = /^\d\d?\W+\d/;
 
 /**
- * Maps each non-empty value of a date column to YYYY-MM-DD. The whole column decides the format,
- * because "01/02/2026" alone does not say which number is the month.
+ * Maps each non-empty value of a date column to YYYY-MM-DD. Values such as "01/02/2026" must share
+ * a format, because one alone may not say which number is the month.
  */
 export function parseDateColumn(columnName: string, values: string[]): Map<string, string> {
-  const texts = uniq(values).filter(Boolean);
+  const [numericTexts, otherTexts] = partition(uniq(values).filter(Boolean), (text) =>
+    NUMERIC_DAY_AND_MONTH_PATTERN.test(text),
+  );
+  const groups = [numericTexts, ...otherTexts.map((text) => [text])];
+  return new Map(groups.flatMap((texts) => parseInCommonFormat(columnName, texts)));
+}
+
+function parseInCommonFormat(columnName: string, texts: string[]): [text: string, date: string][] {
   const [dates, ...alternatives] = DATE_FORMATS.map((format) =>
     texts.map((text) => parseDate(text, format)),
   ).filter((candidates) => candidates.every((date) => date !== undefined));
@@ -39,7 +47,7 @@ export function parseDateColumn(columnName: string, values: string[]): Map<strin
         "Write dates as YYYY-MM-DD",
     );
   }
-  return new Map(dates.map((date, index) => [texts[index] ?? "", date]));
+  return dates.map((date, index) => [texts[index] ?? "", date]);
 }
 
 function parseDate(text: string, format: string): string | undefined {

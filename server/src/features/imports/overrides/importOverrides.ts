@@ -1,8 +1,9 @@
-import { isEqual, omitBy } from "es-toolkit";
+import { compact, isEqual, omitBy, without } from "es-toolkit";
 import type { Database } from "../../../db/database.ts";
 import { upsertRows } from "../../../db/upsertRows.ts";
 import type { PracticeDetails } from "../../practices/practiceDetails.ts";
 import { rebuildPractices } from "../../practices/rebuildPractices.ts";
+import { createPracticeIdLookup } from "../../practices/resolveDetails.ts";
 import { assertUsableRows } from "../editions.ts";
 import { findHeader } from "../files/findHeader.ts";
 import { parseDateColumn } from "../files/parseDates.ts";
@@ -20,17 +21,10 @@ import {
 export async function importOverrides(db: Database, input: ImportInput): Promise<ImportCounts> {
   const importedIds = new Set<string>();
   for (const path of input.paths) {
-    const { columns } = await findHeader(path, [OVERRIDES_FORMAT]);
-    const storedRows = await db.selectFrom("practiceOverrides").selectAll().execute();
-    const storedById = new Map(storedRows.map((row) => [row.practiceId, row.details]));
-    const rows = [...(await readOverrides(path, input.log))].map(([practiceId, details]) => {
-      const keptDetails = omitBy(storedById.get(practiceId) ?? {}, (_, key) =>
-        columns.includes(key),
-      );
-      importedIds.add(practiceId);
-      return { practiceId, details: { ...details, ...keptDetails } };
-    });
-    await upsertRows(db, "practiceOverrides", ["practiceId"], rows);
+    const columns = await readValueColumns(path);
+    const detailsById = await readOverrides(path, input.log);
+    await saveOverrides(db, detailsById, columns);
+    for (const id of detailsById.keys()) importedIds.add(id);
   }
   assertUsableRows(input, importedIds.size);
 
@@ -39,6 +33,35 @@ export async function importOverrides(db: Database, input: ImportInput): Promise
     input.log.skip("unknown practice id; applies once a register lists it", practiceId);
   }
   return { addedCount: 0, updatedCount: writtenCount, closedCount: 0 };
+}
+
+async function readValueColumns(path: string): Promise<string[]> {
+  const { columns } = await findHeader(path, [OVERRIDES_FORMAT]);
+  const valueColumns = without(compact(columns), "practiceId");
+  if (valueColumns.length > 0) return valueColumns;
+  throw new Error(`${path} is not ${OVERRIDES_FORMAT.description}: it has no column to import`);
+}
+
+/** Replaces `columns` of each practice, under whichever of its ids they were stored. */
+async function saveOverrides(
+  db: Database,
+  detailsById: Map<string, PracticeDetails>,
+  columns: string[],
+): Promise<void> {
+  const findPracticeId = createPracticeIdLookup(
+    await db.selectFrom("registerEntries").select(["practiceId", "registerIds"]).execute(),
+  );
+  const resolveId = (id: string): string => findPracticeId(id) ?? id;
+  const practiceIds = new Set([...detailsById.keys()].map(resolveId));
+
+  const mergedById = new Map(detailsById);
+  for (const stored of await db.selectFrom("practiceOverrides").selectAll().execute()) {
+    if (!practiceIds.has(resolveId(stored.practiceId))) continue;
+    const keptDetails = omitBy(stored.details, (_, key) => columns.includes(key));
+    mergedById.set(stored.practiceId, { ...detailsById.get(stored.practiceId), ...keptDetails });
+  }
+  const rows = [...mergedById].map(([practiceId, details]) => ({ practiceId, details }));
+  await upsertRows(db, "practiceOverrides", ["practiceId"], rows);
 }
 
 async function readOverrides(path: string, log: ImportLog): Promise<Map<string, PracticeDetails>> {
@@ -57,11 +80,12 @@ async function readOverrides(path: string, log: ImportLog): Promise<Map<string, 
       log.skip("invalid value", `${position}: ${messages.join("; ")}`);
       continue;
     }
+    const { practiceId } = result.data;
     const details = convertToDetails(result.data, dateByText.get(cells.nhsConfirmedOn) ?? null);
-    if (!isEqual(detailsById.get(cells.practiceId) ?? details, details)) {
+    if (!isEqual(detailsById.get(practiceId) ?? details, details)) {
       throw new Error(`${position} repeats practice_id ${cells.practiceId} with other values`);
     }
-    detailsById.set(cells.practiceId, details);
+    detailsById.set(practiceId, details);
   }
   return detailsById;
 }

@@ -1,8 +1,7 @@
-import { intersection } from "es-toolkit";
 import { z } from "zod";
+import { splitNameWords } from "../../practices/nameWords.ts";
 import type { NhsAcceptance, PracticeDetails } from "../../practices/practiceDetails.ts";
 import { treatmentSchema, type Treatment } from "../../practices/schemas.ts";
-import { splitSearchWords } from "../../search/searchWords.ts";
 import type { TableFormat } from "../files/findHeader.ts";
 import { parseBoolean, parseDecimal, parseEmail } from "../files/parseFields.ts";
 import { parseWeeklyHours } from "./parseWeeklyHours.ts";
@@ -10,13 +9,13 @@ import { parseWeeklyHours } from "./parseWeeklyHours.ts";
 /** Each column but the first and the last is named as the PracticeDetails property it sets. */
 const COLUMNS = {
   practiceId: ["practice_id", "id"],
-  bookingEmail: ["booking_email", "email"],
-  hours: ["hours"],
+  bookingEmail: ["booking_email", "email", "email_address"],
+  hours: ["hours", "opening_hours", "opening_times"],
   treatments: ["treatments"],
-  nhsAdults: ["nhs_accepting_adults"],
-  nhsChildren: ["nhs_accepting_children"],
-  googleRating: ["google_rating"],
-  ratingCount: ["rating_count"],
+  nhsAdults: ["nhs_accepting_adults", "nhs_adults"],
+  nhsChildren: ["nhs_accepting_children", "nhs_children"],
+  googleRating: ["google_rating", "rating"],
+  ratingCount: ["rating_count", "review_count", "reviews"],
   nhsConfirmedOn: ["nhs_confirmed_on"],
 };
 
@@ -26,7 +25,7 @@ export const OVERRIDES_FORMAT: TableFormat<OverrideColumn> = {
   description: "a practice overrides file",
   columns: COLUMNS,
   optionalColumns: Object.keys(COLUMNS).slice(1) as OverrideColumn[],
-  reservedHeadingPattern: /book|mail|hour|treat|accept|adult|child|confirm|google|rating/i,
+  reservedHeadingPattern: /book|mail|hour|treat|accept|adult|child|confirm|google|rating|review/i,
 };
 
 /** An empty cell parses to undefined (no override), and "none" to null (no value). */
@@ -44,7 +43,7 @@ function createCellSchema<Value>(
 }
 
 export const overrideCellsSchema = z.object({
-  practiceId: z.string().min(1, "is empty"),
+  practiceId: z.string().min(1, "is empty").toLowerCase(),
   bookingEmail: createCellSchema(parseEmail, "one email address"),
   hours: createCellSchema(parseWeeklyHours, 'in the form "Mon-Fri 09:00-17:30; Sat 09:00-13:00"'),
   treatments: createCellSchema(parseTreatments, `a list of ${treatmentSchema.options.join(", ")}`),
@@ -73,15 +72,14 @@ export function convertToDetails(
   };
 }
 
+/** Accepts any separator, because a line break in a spreadsheet cell arrives as a space. */
 function parseTreatments(text: string): Treatment[] | undefined {
-  const getKey = (name: string): string => splitSearchWords(name).join("").replace(/s$/, "");
-  const treatments = text
-    .split(/[;,|]/)
-    .map(getKey)
-    .filter(Boolean)
-    .map((key) => treatmentSchema.options.find((option) => getKey(option) === key));
-  if (!treatments.every((treatment) => treatment !== undefined)) return undefined;
-  return intersection(treatmentSchema.options, treatments);
+  // Omitting every "s" makes a singular equal to its plural.
+  const getKey = (name: string): string => splitNameWords(name).join("").replaceAll("s", "");
+  const textKey = getKey(text);
+  const treatments = treatmentSchema.options.filter((option) => textKey.includes(getKey(option)));
+  const remainder = treatments.reduce((key, option) => key.replaceAll(getKey(option), ""), textKey);
+  return treatments.length > 0 && remainder === "" ? treatments : undefined;
 }
 
 function parseRating(text: string): number | undefined {
