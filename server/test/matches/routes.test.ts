@@ -83,9 +83,9 @@ describe("PUT /reports/:id/match-criteria", () => {
   });
 
   it("returns 404 for another user's report", async () => {
-    const [owner, stranger] = [await createUserWithReport(), await createUserWithReport()];
+    const [owner, otherUser] = [await createUserWithReport(), await createUserWithReport()];
 
-    await stranger.putCriteria(CRITERIA, owner.reportId).expect(404);
+    await otherUser.putCriteria(CRITERIA, owner.reportId).expect(404);
   });
 });
 
@@ -122,9 +122,9 @@ describe("GET /matches", () => {
   });
 
   it("returns 404 for another user's report", async () => {
-    const [owner, stranger] = [await createUserWithReport(), await createUserWithReport()];
+    const [owner, otherUser] = [await createUserWithReport(), await createUserWithReport()];
     await owner.putCriteria(CRITERIA).expect(200);
 
-    await stranger.getMatches(owner.reportId).expect(404);
+    await otherUser.getMatches(owner.reportId).expect(404);
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { findBookingRecipient } from "../../src/features/practices/repository.ts";
+import { findBookingRecipient } from "../../src/features/practices/queries.ts";
 import { practiceSchema } from "../../src/features/practices/schemas.ts";
 import { createTestPractice } from "../support/practices.ts";
 import { startTestServer } from "../support/testServer.ts";

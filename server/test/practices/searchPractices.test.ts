@@ -22,6 +22,9 @@ const PRACTICES = [
   { id: "old-willow", name: "Old Willow Clinic" },
   { id: "willowbank", name: "Willowbank Clinic" },
   { id: "willow", name: "The Willow" },
+  { id: "road", name: "Quarry Road Dental" },
+  { id: "abbey", name: "Abbey Dental" },
+  { id: "abbey-parade", name: "Your Dentist, Abbey Parade" },
   { id: "referral", name: "Cedar Referrals", isReferralOnly: true },
   { id: "closed", name: "Juniper Dental", isOpen: false },
 ];
@@ -41,6 +44,9 @@ describe("GET /practices", () => {
     ["other generic words", "harper shah dentists", "partners"],
     ["omitted punctuation", "st annes", "saint"],
     ['"Saint" for "St."', "Saint Anne’s", "saint"],
+    ['"Rd" for "Road"', "quarry rd dental", "road"],
+    ["a specialist for the specialty", "reid orthodontist", "initials"],
+    ['"practise" for another generic word', "harper shah practise", "partners"],
     ["omitted accents", "ty gwyn", "welsh"],
     ["joined initials", "JM Reid", "initials"],
     ["a percent sign", "100%", "percent"],
@@ -67,6 +73,10 @@ describe("GET /practices", () => {
 
   it("ranks the branch in a town above the one on a street named after it", async () => {
     expect(await searchIds("brightwell york")).toEqual(["york", "hull"]);
+  });
+
+  it("omits a generic word when the only full match starts with another word", async () => {
+    expect(await searchIds("abbey dentist")).toEqual(["abbey-parade", "abbey"]);
   });
 
   it("returns at most 20 practices", async () => {

@@ -3,7 +3,7 @@ import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
 import type { Mail } from "../../mail/mailer.ts";
 import { assertProfile } from "../account/profile.ts";
-import { findBookingRecipient } from "../practices/repository.ts";
+import { findBookingRecipient } from "../practices/queries.ts";
 import { getReadyReport } from "../reports/queries.ts";
 import { renderBookingMail } from "./bookingMailTemplate.ts";
 import type { BookingInput } from "./schemas.ts";

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../db/database.ts";
-import { NHS_COLUMNS, selectPractices, type AgeGroup } from "../practices/repository.ts";
+import { NHS_COLUMNS, selectPractices, type AgeGroup } from "../practices/queries.ts";
 import type { MatchCriteria, MatchList } from "./schemas.ts";
 
 const SEARCH_RADIUS_KM = 25;

@@ -6,7 +6,7 @@ import { findPlace } from "../places/service.ts";
 import { getAgeGroup } from "../practices/ageGroup.ts";
 import { assertReportReady } from "../reports/queries.ts";
 import { rankMatches } from "./rankMatches.ts";
-import { findMatchCriteria, saveMatchCriteria } from "./repository.ts";
+import { findMatchCriteria, saveMatchCriteria } from "./queries.ts";
 import { matchCriteriaInputSchema, matchCriteriaSchema, matchListSchema } from "./schemas.ts";
 
 export const matchRoutes: Route[] = [

@@ -41,7 +41,5 @@ export const matchListSchema = z
   .meta({ id: "MatchList" });
 
 export type Priority = z.infer<typeof prioritySchema>;
-export type MatchCriteriaInput = z.infer<typeof matchCriteriaInputSchema>;
 export type MatchCriteria = z.infer<typeof matchCriteriaSchema>;
-export type Match = z.infer<typeof matchSchema>;
 export type MatchList = z.infer<typeof matchListSchema>;

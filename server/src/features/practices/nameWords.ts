@@ -4,8 +4,8 @@ const IGNORED_WORDS = new Set(["the", "and", "ltd", "limited", "llp"]);
 
 const GENERIC_STEMS = new Set(
   `associate at branch care center centre clinic dental dentalcare dentist dentistry dr family group
-  health healthcare house in miss mr mrs ms near of partner partnership practice service studio
-  surgeon surgery`.split(/\s+/),
+  health healthcare house in miss mr mrs ms near of partner partnership practice practise service
+  studio surgeon surgery`.split(/\s+/),
 );
 
 const ABBREVIATIONS = new Map(Object.entries({ road: "rd", street: "st", avenue: "ave" }));

@@ -3,7 +3,7 @@ import { searchTextSchema } from "../../http/fieldSchemas.ts";
 import { ProblemError } from "../../http/problem.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { getAgeGroup } from "./ageGroup.ts";
-import { findPractice } from "./repository.ts";
+import { findPractice } from "./queries.ts";
 import { practiceIdSchema, practiceSchema } from "./schemas.ts";
 import { searchPractices } from "./searchPractices.ts";
 

@@ -1,9 +1,9 @@
-import { uniq } from "es-toolkit";
+import { uniq, uniqBy } from "es-toolkit";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../db/database.ts";
 import { findCorrections } from "../search/spelling.ts";
 import { isGenericWord, splitNameWords } from "./nameWords.ts";
-import { selectPractices, type AgeGroup } from "./repository.ts";
+import { selectPractices, type AgeGroup } from "./queries.ts";
 import type { Practice } from "./schemas.ts";
 import { buildTermQuery, buildTownQuery, joinAdjacentWords } from "./searchTerms.ts";
 
@@ -13,9 +13,13 @@ const MAX_WORD_COUNT = 12;
 /** Bounds the ranking work for a query such as "clinic", which thousands of names contain. */
 const MAX_CANDIDATE_COUNT = 60;
 
+/** Without its suffix, "orthodontist" is a prefix of "orthodontics". */
+const SPECIALTY_SUFFIX_PATTERN = /(?<=dont)i(sts?|cs)$/;
+
 /**
- * Returns the open practices whose name starts with `text` or contains its words. Only when there
- * are none does it correct one typing error, or omit words such as "dentist".
+ * Returns the open practices whose name starts with `text` or contains its words. Words such as
+ * "dentist" are omitted when no such name starts with the first word, and one typing error is
+ * corrected when there is no such name at all.
  */
 export async function searchPractices(
   db: Database,
@@ -28,13 +32,25 @@ export async function searchPractices(
   // Joining the first two words makes "my dentist leeds" equal to "mydentist leeds".
   const joinedPhrases = joinAdjacentWords(words);
   const matches = await findByPhrases(db, [words, ...joinedPhrases.slice(0, 1)], ageGroup);
-  if (matches.length > 0) return matches;
+  const [firstWord = "", ...laterWords] = words;
+  if (matches.some(({ name }) => splitNameWords(name).join("").startsWith(firstWord))) {
+    return matches;
+  }
+
+  // "Mydentist, Abbey Parade" matches "abbey dentist", and must not hide "Abbey Dental".
+  const keywords = [firstWord, ...laterWords.filter((word) => !isGenericWord(word))].map((word) =>
+    word.replace(SPECIALTY_SUFFIX_PATTERN, ""),
+  );
+  if (matches.length > 0) {
+    const keywordMatches = await findByPhrases(db, [keywords], ageGroup);
+    return uniqBy([...matches, ...keywordMatches], ({ id }) => id).slice(0, MAX_RESULT_COUNT);
+  }
 
   const corrections = await findCorrections(db, "practices", words);
   const relaxedPhrases = [
     ...corrections.map((phrase) => splitNameWords(phrase.join(" "))),
     ...joinedPhrases.slice(1),
-    words.filter((word, index) => index === 0 || !isGenericWord(word)),
+    keywords,
   ];
   return findByPhrases(db, relaxedPhrases, ageGroup);
 }

@@ -1,6 +1,8 @@
+const CANONICAL_WORDS = new Map(Object.entries({ saint: "st", rd: "road" }));
+
 /**
- * Splits `text` into lower-case words without diacritics or punctuation. "&" becomes "and" and
- * "Saint" becomes "st". "%" and "_" are ordinary characters of a word.
+ * Splits `text` into lower-case words without diacritics or punctuation, and applies
+ * CANONICAL_WORDS. "&" becomes "and". "%" and "_" are ordinary characters of a word.
  */
 export function splitSearchWords(text: string): string[] {
   const words = text
@@ -10,7 +12,7 @@ export function splitSearchWords(text: string): string[] {
     .toLowerCase()
     .replace(/[&+]/g, " and ")
     .match(/[\p{Letter}\p{Number}%_]+/gu);
-  return (words ?? []).map((word) => (word === "saint" ? "st" : word));
+  return (words ?? []).map((word) => CANONICAL_WORDS.get(word) ?? word);
 }
 
 export function normalizeSearchText(text: string): string {
