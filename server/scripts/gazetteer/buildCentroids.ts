@@ -29,6 +29,8 @@ type TownLookup = (name: string, point: Coordinates) => BundledTown[];
 
 const MAX_TOWN_DISTANCE_KM = 25;
 const MIN_POPULATION = 300;
+/** The postal file puts these 1.6 km from the city centre, on one point with outer districts. */
+const CENTRAL_BELFAST_DISTRICTS = ["BT1", "BT2"];
 
 export async function buildCentroids(
   postcodesPath: string,
@@ -113,6 +115,10 @@ async function computeBritishCentroids(path: string, log: ImportLog): Promise<Ce
 
 /** Averages the places that GeoNames lists in a district, weighted by their population. */
 function estimateCentroid(code: string, places: PostalPlace[], findTowns: TownLookup): Centroid {
+  if (CENTRAL_BELFAST_DISTRICTS.includes(code)) {
+    const [city] = places.flatMap((place) => findTowns("Belfast", place));
+    if (city) return { code, postcodeCount: 0, lat: city.lat, lng: city.lng };
+  }
   // Belfast's own coordinates are the same in each of its 17 districts.
   const localPlaces = places.filter((place) => place.isLocated && place.name !== "Belfast");
   const points = (localPlaces.length > 0 ? localPlaces : places).map((place) => ({

@@ -44,6 +44,7 @@ describe("the first suggestion", () => {
     ["a name and abbreviated county", "Sutton, Cambs", "Sutton, Cambridgeshire"],
     ["a name and nation", "Bangor Wales", "Bangor, Gwynedd"],
     ["a county", "Devon", "Plymouth, Devon"],
+    ["part of a council area's name", "Shetland", "Lerwick, Shetland Islands"],
     ["a missing letter", "Manchster", "Manchester, England"],
     ["an extra letter", "Middlesborough", "Middlesbrough, North Yorkshire"],
     ["a wrong letter", "Liverpoel", "Liverpool, Merseyside"],

@@ -16,7 +16,7 @@ const MIN_CORRECTABLE_LENGTH = 3;
 /** Several names of one place can match, so more names are read than places are suggested. */
 const MAX_NAME_COUNT = 3 * MAX_SUGGESTION_COUNT;
 
-/** Suggests places for `words` as typed, else with one typing error, else for a town among them. */
+/** Reads `words` as typed, else with one typing error, else as a mention of a town or an area. */
 export async function searchPlaceNames(db: Database, words: string[]): Promise<Place[]> {
   const places = await findScoredPlaces(db, words.slice(0, MAX_WORD_COUNT));
   return uniqBy(places, (place) => place.placeId)
@@ -36,7 +36,9 @@ async function findScoredPlaces(db: Database, words: string[]): Promise<ScoredPl
     const minScore = WHOLE_TOWN_NAME_SCORE + LARGE_TOWN_SCORE;
     return [...correctedMatches.filter((place) => place.score >= minScore), ...matches];
   }
-  return correctedMatches.length > 0 ? correctedMatches : findMentionedTowns(db, words);
+  if (correctedMatches.length > 0) return correctedMatches;
+  const mentionedTowns = await findMentionedTowns(db, words);
+  return mentionedTowns.length > 0 ? mentionedTowns : findTownsInArea(db, words);
 }
 
 /** A phrase is the start of a name, or a name and the start of its area: "newport isle of w". */
@@ -102,6 +104,20 @@ function findMentionedTowns(db: Database, words: string[]): Promise<ScoredPlace[
     .where("searchName", "in", names)
     .where("exactScore", ">=", WHOLE_TOWN_NAME_SCORE)
     .orderBy(sql`cardinality(string_to_array(search_name, ' '))`, "desc")
+    .orderBy("score", "desc")
+    .limit(MAX_NAME_COUNT)
+    .execute();
+}
+
+/** Finds the towns of an island or a council area, such as "anglesey" or "wirral". */
+function findTownsInArea(db: Database, words: string[]): Promise<ScoredPlace[]> {
+  const area = ` ${normalizeAreaWords(words).join(" ")} `;
+  return db
+    .selectFrom("places")
+    .innerJoin("placeNames", "placeId", "id")
+    .select(["placeId", "label", "lat", "lng", "exactScore as score"])
+    .where("source", "=", "bundled")
+    .where(sql<number>`strpos(' ' || search_areas || ' ', ${area})`, ">", 0)
     .orderBy("score", "desc")
     .limit(MAX_NAME_COUNT)
     .execute();
