@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { PHOTO_SLOTS } from "../../src/features/analysis/photoAnalysis.ts";
 import { listQuestions } from "../../src/features/questionnaires/questions.ts";
 import type { Answer, Question } from "../../src/features/questionnaires/schemas.ts";
@@ -46,14 +46,14 @@ describe.each([
     fc.assert(fc.property(inputArbitrary, (input) => assertReport(composeReport(...input))));
   }
 
-  test("has 32 distinct teeth", () => {
+  it("has 32 distinct teeth", () => {
     assertForAnyReport(({ toothMap }) => {
       expect(toothMap).toHaveLength(32);
       expect(new Set(toothMap.map((tooth) => tooth.fdi)).size).toBe(32);
     });
   });
 
-  test("has an integer score from 0 to 100", () => {
+  it("has an integer score from 0 to 100", () => {
     assertForAnyReport(({ score }) => {
       expect(score).toSatisfy(Number.isInteger);
       expect(score).toBeGreaterThanOrEqual(0);
@@ -61,32 +61,32 @@ describe.each([
     });
   });
 
-  test("has no diagnostic wording", () => {
+  it("has no diagnostic wording", () => {
     assertForAnyReport((report) => {
       expect(getReportText(report)).not.toMatch(DIAGNOSTIC_PATTERN);
     });
   });
 
-  test("has no phone number", () => {
+  it("has no phone number", () => {
     assertForAnyReport((report) => {
       expect(getReportText(report)).not.toMatch(/\d{3}/);
     });
   });
 
-  test("has at least one finding and one question", () => {
+  it("has at least one finding and one question", () => {
     assertForAnyReport(({ findings, questionsToAsk }) => {
       expect(findings).not.toHaveLength(0);
       expect(questionsToAsk).not.toHaveLength(0);
     });
   });
 
-  test("names the source of each finding", () => {
+  it("names the source of each finding", () => {
     assertForAnyReport(({ findings }) => {
       for (const finding of findings) expect(finding).toMatch(/^(You said|Your photos?) /);
     });
   });
 
-  test("never scores higher for a worse answer", () => {
+  it("never scores higher for a worse answer", () => {
     fc.assert(
       fc.property(inputArbitrary, ([answers, resultsBySlot]) => {
         const { score } = composeReport(answers, resultsBySlot);
@@ -98,7 +98,7 @@ describe.each([
   });
 });
 
-test("a photo report never scores higher for one more mark", () => {
+it("a photo report never scores higher for one more mark", () => {
   const markArbitrary = fc.record({
     slot: fc.constantFrom(...PHOTO_SLOTS),
     fdi: fc.constantFrom(...FDI_NUMBERS),

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, it } from "vitest";
 import { buildAnswers } from "../../dev/buildAnswers.ts";
 import {
   PHOTO_SLOTS,
@@ -26,20 +26,20 @@ function generateReport({ skipUnusablePhotos }: { skipUnusablePhotos: boolean })
   });
 }
 
-test("fails with the slot and reason of a rejected photo", async () => {
+it("fails with the slot and reason of a rejected photo", async () => {
   expect(await generateReport({ skipUnusablePhotos: false })).toEqual({
     status: "failed",
     failure: { code: "photos_unusable", slots: [{ slot: "upper", reason: "blurred" }] },
   });
 });
 
-test("assesses only the teeth of usable photos when skipUnusablePhotos is true", async () => {
+it("assesses only the teeth of usable photos when skipUnusablePhotos is true", async () => {
   const { content } = await generateReport({ skipUnusablePhotos: true });
   const assessedTeeth = content.toothMap.filter((tooth) => tooth.isAssessed);
   expect(assessedTeeth.map((tooth) => tooth.fdi)).toEqual([11, 36]);
 });
 
-test("says which photo was skipped", async () => {
+it("says which photo was skipped", async () => {
   const { content } = await generateReport({ skipUnusablePhotos: true });
   expect(content.findings).toContainEqual(
     expect.stringContaining("Your photo of your upper teeth couldn't be read"),

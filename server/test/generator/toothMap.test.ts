@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, it } from "vitest";
 import { buildAnswers } from "../../dev/buildAnswers.ts";
 import type { OptionKey } from "../../src/features/questionnaires/questionDefinitions.ts";
 import {
@@ -15,11 +15,11 @@ function getToothEntry(fdi: number, resultsBySlot: ToothResultsBySlot, optionKey
 describe("a photo tooth map", () => {
   const watchOn36: ToothResultsBySlot = { lower: [{ fdi: 36, level: "watch" }] };
 
-  test("leaves a tooth that no photo showed unassessed", () => {
+  it("leaves a tooth that no photo showed unassessed", () => {
     expect(getToothEntry(18, watchOn36)).toMatchObject({ level: "none", isAssessed: false });
   });
 
-  test("takes the most severe level when two views show a tooth", () => {
+  it("takes the most severe level when two views show a tooth", () => {
     const entry = getToothEntry(11, {
       front: [{ fdi: 11, level: "concern" }],
       upper: [{ fdi: 11, level: "none" }],
@@ -27,49 +27,44 @@ describe("a photo tooth map", () => {
     expect(entry).toMatchObject({ level: "concern", isAssessed: true });
   });
 
-  test("assesses an incisor from the front view alone", () => {
+  it("assesses an incisor from the front view alone", () => {
     expect(getToothEntry(21, { front: [{ fdi: 21, level: "none" }] })?.isAssessed).toBe(true);
   });
 
-  test("does not clear a molar from the front view alone", () => {
+  it("does not clear a molar from the front view alone", () => {
     expect(getToothEntry(26, { front: [{ fdi: 26, level: "none" }] })?.isAssessed).toBe(false);
   });
 
-  test("raises watch to concern in the area where the user reports pain", () => {
+  it("raises watch to concern in the area where the user reports pain", () => {
     const entry = getToothEntry(36, watchOn36, ["pain.mild", "painAreas.lowerLeft"]);
     expect(entry?.level).toBe("concern");
   });
 
-  test("keeps watch when the pain is on the other side", () => {
+  it("keeps watch when the pain is on the other side", () => {
     const entry = getToothEntry(36, watchOn36, ["pain.mild", "painAreas.lowerRight"]);
     expect(entry?.level).toBe("watch");
   });
 
-  test("keeps watch when the area is sensitive but not painful", () => {
+  it("keeps watch when the area is sensitive but not painful", () => {
     const entry = getToothEntry(36, watchOn36, ["sensitivity.brief", "painAreas.lowerLeft"]);
     expect(entry?.level).toBe("watch");
   });
 
-  test.each(["watch", "concern"] as const)(
-    "allows that a %s may be a stain or filling",
-    (level) => {
-      expect(getToothEntry(36, { lower: [{ fdi: 36, level }] })?.note).toMatch(
-        /stain.*old filling/,
-      );
-    },
-  );
+  it.each(["watch", "concern"] as const)("allows that a %s may be a stain or filling", (level) => {
+    expect(getToothEntry(36, { lower: [{ fdi: 36, level }] })?.note).toMatch(/stain.*old filling/);
+  });
 });
 
 describe("an answers-only tooth map", () => {
   const answers = buildAnswers(["pain.mild", "painAreas.lowerLeft"], { isMinor: true });
   const { toothMap } = composeAnswersOnlyReport(answers);
 
-  test("marks only the area that hurts", () => {
+  it("marks only the area that hurts", () => {
     const markedTeeth = toothMap.filter((tooth) => tooth.level !== "none");
     expect(markedTeeth.map((tooth) => tooth.fdi)).toEqual([34, 35, 36, 37, 38]);
   });
 
-  test("has no assessed tooth", () => {
+  it("has no assessed tooth", () => {
     expect(toothMap.filter((tooth) => tooth.isAssessed)).toEqual([]);
   });
 });

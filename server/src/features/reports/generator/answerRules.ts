@@ -6,13 +6,17 @@ export const ANSWER_RULES: Partial<Record<OptionKey, Observation>> = {
   "urgentSigns.swelling": {
     deduction: 35,
     visitTimeframe: "today",
-    finding: "You said your face, jaw or mouth is swollen. That needs looking at today.",
+    finding:
+      "You said your face, jaw or mouth is swollen. That needs looking at today. " +
+      "Go to A&E if it is hard to breathe, swallow or open an eye.",
     question: "What is causing the swelling, and what should I do if it spreads?",
   },
   "urgentSigns.injury": {
     deduction: 35,
     visitTimeframe: "today",
-    finding: "You said you've hurt your teeth, mouth or jaw. That needs looking at today.",
+    finding:
+      "You said you've hurt your teeth, mouth or jaw. That needs looking at today, " +
+      "or within the hour if an adult tooth is knocked out.",
     question: "Could the knock have damaged a root or nerve, even if the tooth looks fine?",
   },
   "urgentSigns.bleeding": {
@@ -36,13 +40,13 @@ export const ANSWER_RULES: Partial<Record<OptionKey, Observation>> = {
   "pain.mild": {
     deduction: 7,
     visitTimeframe: "within_month",
-    finding: "You said you get mild toothache. Go sooner if it lasts more than two days.",
+    finding: "You said you get mild toothache. Contact a dentist if it lasts over two days.",
     question: "What could be behind a toothache that comes and goes?",
   },
   "sensitivity.lingering": {
     deduction: 10,
-    visitTimeframe: "within_month",
-    finding: "You said hot, cold or sweet things leave an ache that carries on afterwards.",
+    visitTimeframe: "within_week",
+    finding: "You said hot, cold or sweet things leave an ache that carries on. Get it seen soon.",
     question: "Why does the ache carry on after something hot, cold or sweet?",
   },
   "sensitivity.brief": {
@@ -130,7 +134,7 @@ export const ANSWER_RULES: Partial<Record<OptionKey, Observation>> = {
     deduction: 15,
     visitTimeframe: "within_week",
     finding: "You said an adult tooth feels loose. Try not to wiggle it or bite hard on it.",
-    question: "Why is my tooth loose, and can it be saved?",
+    question: "Why is my tooth loose, and what would help?",
   },
   "concerns.chippedTooth": {
     deduction: 10,
@@ -165,8 +169,9 @@ export const ANSWER_RULES: Partial<Record<OptionKey, Observation>> = {
   },
 };
 
-/** Overrides for under-18s, whose longest recall interval is 12 months (NICE CG19). */
+/** Overrides for under-18s. */
 export const MINOR_ANSWER_RULES: Partial<Record<OptionKey, Observation>> = {
+  // Their longest recall interval is 12 months (NICE CG19).
   "lastVisit.oneToTwoYears": {
     deduction: 6,
     visitTimeframe: "within_month",

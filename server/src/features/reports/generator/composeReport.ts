@@ -29,6 +29,14 @@ const RECALL_QUESTION = "How often should I come for a check-up?";
 const ADULT_QUESTION = "What is the best way for me to clean between my teeth?";
 const MINOR_QUESTION = "Would fluoride varnish or sealants help protect my teeth?";
 
+/** Follows an under-18's most important finding. */
+const MINOR_ADVICE: Record<VisitTimeframe, string> = {
+  today: "Tell a parent or another adult now.",
+  within_week: "Tell a parent or carer today, so they can help you book.",
+  within_month: "A parent or carer can help you book.",
+  routine: "",
+};
+
 export function composePhotoReport(
   answers: Answer[],
   resultsBySlot: ToothResultsBySlot,
@@ -45,11 +53,13 @@ export function composePhotoReport(
 
 export function composeAnswersOnlyReport(answers: Answer[]): ReportContent {
   const selectedOptions = getSelectedOptions(answers);
-  return composeReport(
+  const report = composeReport(
     buildAnswersOnlyToothMap(selectedOptions),
     getAnswerObservations(selectedOptions, "answersOnly"),
     [RECALL_QUESTION, MINOR_QUESTION],
   );
+  const firstFinding = `${report.findings[0]} ${MINOR_ADVICE[report.visitTimeframe]}`.trim();
+  return { ...report, findings: report.findings.with(0, firstFinding) };
 }
 
 function composeReport(
