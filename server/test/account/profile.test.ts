@@ -45,6 +45,7 @@ describe("PUT /account/profile", () => {
     [{ displayName: " " }, "invalid_request"],
     [{ displayName: "a".repeat(101) }, "invalid_request"],
     [{ displayName: "Sam\r\nBcc: other@example.com" }, "invalid_request"],
+    [{ displayName: "Sam\u2028Taylor" }, "invalid_request"],
     [{ displayName: "Sam\0" }, "invalid_request"],
     [{ email: "sam" }, "invalid_request"],
     [{ email: "sam@example.com, other@example.com" }, "invalid_request"],
