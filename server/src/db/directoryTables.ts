@@ -96,5 +96,4 @@ export type PlaceNameRow = Selectable<DirectoryTables["placeNames"]>;
 export type PostcodeCentroid = Selectable<DirectoryTables["postcodeCentroids"]>;
 export type RegisterEntry = Selectable<DirectoryTables["registerEntries"]>;
 export type NhsRecord = Selectable<DirectoryTables["nhsRecords"]>;
-export type PracticeOverride = Selectable<DirectoryTables["practiceOverrides"]>;
 export type PracticeRow = Selectable<DirectoryTables["practices"]>;

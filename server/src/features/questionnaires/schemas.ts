@@ -32,7 +32,6 @@ export const questionnaireInputSchema = z
   .object({ answers: z.array(answerSchema).max(20) })
   .meta({ id: "QuestionnaireInput" });
 
-export type QuestionOption = z.infer<typeof questionOptionSchema>;
 export type Question = z.infer<typeof questionSchema>;
 export type Answer = z.infer<typeof answerSchema>;
 export type LabelledAnswer = z.infer<typeof labelledAnswerSchema>;
