@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { PhotoSlot } from "@/api/generated";
-import { DraftPhotoImage } from "@/components/capture/DraftPhotoImage";
 import { SlotDrawing } from "@/components/capture/SlotDrawing";
 import { Button, Row, RowGroup } from "@/components/ui";
 import { canSkipPhoto, type DraftPhoto, listUnconfirmedSlots } from "@/helpers/capture/draftPhotos";
@@ -16,7 +15,7 @@ import { FailureLayout } from "./FailureLayout";
 
 function RejectedPhotoRow({ slot, photo }: { slot: PhotoSlot; photo: DraftPhoto }): ReactElement {
   const { t } = useTranslation("capture");
-  const { fileName, issue } = photo;
+  const { issue } = photo;
   return (
     <Row
       title={t(`slots.${slot}.name`)}
@@ -24,12 +23,8 @@ function RejectedPhotoRow({ slot, photo }: { slot: PhotoSlot; photo: DraftPhoto 
         issue ? `${t(`issues.${issue}.label`)}. ${t(`issues.${issue}.advice`)}` : undefined
       }
       leading={
-        <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-xl bg-brand-tint">
-          {fileName === null ? (
-            <SlotDrawing slot={slot} variant="solid" />
-          ) : (
-            <DraftPhotoImage slot={slot} fileName={fileName} />
-          )}
+        <View className="h-16 w-16 items-center justify-center rounded-xl bg-brand-tint">
+          <SlotDrawing slot={slot} variant="solid" />
         </View>
       }
     />
