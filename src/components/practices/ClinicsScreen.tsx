@@ -26,9 +26,7 @@ export function ClinicsScreen(): ReactElement {
         />
       );
     }
-    if (status === "empty") return <MatchesPrompt />;
-    if (status === "tooShort")
-      return <SearchHint message={t("search.tooShort", { count: minLength })} />;
+    if (status === "empty" || status === "tooShort") return <MatchesPrompt />;
     return <PracticeSearchResults searchText={searchText} />;
   }
 
@@ -41,6 +39,9 @@ export function ClinicsScreen(): ReactElement {
         autoCapitalize="words"
         {...fieldProps}
       />
+      {isOnline && status === "tooShort" && (
+        <SearchHint message={t("search.tooShort", { count: minLength })} />
+      )}
       {renderContent()}
     </Screen>
   );
