@@ -27,6 +27,8 @@ export function Switch({ label, description, isOn, onChange }: SwitchProps): Rea
           trackColor={{ false: colors.outline, true: colors.brandGraphic }}
           thumbColor={colors.onHero}
           ios_backgroundColor={colors.outline}
+          // On iOS, React Native aligns a Switch to the start of the cross axis.
+          style={{ alignSelf: "center" }}
         />
       }
     />
