@@ -5,7 +5,8 @@ import type { Page } from "@playwright/test";
 
 import { environment } from "./environment";
 import { expect, listMail, test } from "./fixtures";
-import { answerQuestions, expectHeading, pressButton, takeAllPhotos } from "./newReportSteps";
+import { answerQuestions, takeAllPhotos } from "./newReportSteps";
+import { expectHeading, pressButton } from "./pageActions";
 
 function listPhotoFiles(reportId: string) {
   return readdirSync(environment.photoDirectory).filter((name) => name.startsWith(reportId));

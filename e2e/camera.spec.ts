@@ -9,7 +9,8 @@ import { environment } from "./environment";
 import { expect, test } from "./fixtures";
 import { createLaunchOptions } from "./launchOptions";
 import { openStoredDraft } from "./newReportDraft";
-import { expectHeading, pressButton, takeAllPhotos } from "./newReportSteps";
+import { takeAllPhotos } from "./newReportSteps";
+import { expectHeading, pressButton } from "./pageActions";
 
 // With a video input, the dev entry hands in the real expo-camera.
 const FRAME_PATH = path.join(environment.outputDirectory, "cameraFrame.mjpeg");

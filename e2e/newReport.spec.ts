@@ -7,13 +7,12 @@ import { expect, FAILED_REQUEST_PATTERN, test } from "./fixtures";
 import { openStoredDraft } from "./newReportDraft";
 import {
   answerQuestions,
-  expectHeading,
   MINOR_PROFILE,
   openQuestionnaire,
-  pressButton,
   takeAllPhotos,
   takePhoto,
 } from "./newReportSteps";
+import { expectHeading, pressButton } from "./pageActions";
 
 test("a new adult's answers and three photos give a ready report and use the allowance", async ({
   page,

@@ -1,19 +1,12 @@
-import { expect, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import dayjs from "dayjs";
 
 import { listQuestions } from "@/api/generated";
 
 import type { TestUser } from "./fixtures";
+import { expectHeading, pressButton } from "./pageActions";
 
 export const MINOR_PROFILE = { dateOfBirth: dayjs().subtract(16, "year").format("YYYY-MM-DD") };
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-export function expectHeading(page: Page, name: string | RegExp): Promise<void> {
-  return expect(page.getByRole("heading", { name })).toBeVisible();
-}
 
 export async function openQuestionnaire(page: Page): Promise<void> {
   await page.goto("/");

@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import { listBookings, listReports } from "@/api/generated";
 
 import { expect, FAILED_REQUEST_PATTERN, setOffline, test } from "./fixtures";
-import { expectHeading } from "./newReportSteps";
+import { expectHeading } from "./pageActions";
 
 test("Home, every report and Bookings open on an offline cold start six weeks later", async ({
   page,

@@ -4,7 +4,7 @@ import { buildReportHtml } from "@/helpers/reports/pdf/buildReportHtml";
 import { buildAccount } from "@test/factories";
 
 import { expect, FAILED_REQUEST_PATTERN, setOffline, test } from "./fixtures";
-import { pressButton } from "./newReportSteps";
+import { pressButton } from "./pageActions";
 import { composeReport, REPORT_SAMPLES, stubReports } from "./sampleReports";
 import { tapTooth } from "./toothMap";
 

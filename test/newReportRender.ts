@@ -6,6 +6,7 @@ import type { ReportDraft } from "@/helpers/questionnaire/reportDraft";
 import type { Services } from "@/services/services";
 import { setDraft } from "@/stores/reportDraftStore";
 
+import { advanceTimers } from "./advanceTimers";
 import { apiMock } from "./apiMock";
 import { createFakeCamera, createMemoryPhotoFiles, type FakeCamera } from "./captureFakes";
 import { CONCERNS_QUESTION, PAIN_QUESTION } from "./newReportFactories";
@@ -29,10 +30,6 @@ type NewReportServices = Omit<Services, "camera" | "photoFiles"> & {
 
 export function mockQuestions(questions = [PAIN_QUESTION, CONCERNS_QUESTION]): void {
   apiMock.onGet("/questions").reply(200, questions);
-}
-
-export function advanceTimers(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Renders the app on Home, and opens the new-report flow with `draft`. */

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import dayjs from "dayjs";
 
 import { buildBookingRequest } from "@test/factories";
@@ -6,6 +5,7 @@ import { buildBookingRequest } from "@test/factories";
 import { captureScreen } from "../captureScreen";
 import { environment } from "../environment";
 import { expect, FAILED_REQUEST_PATTERN, setOffline, test } from "../fixtures";
+import { disableLongTimers } from "../pageActions";
 
 const BOOKINGS_URL = `${environment.apiUrl}/bookings`;
 const REQUEST_PATH = "/practices/dev-leeds-complete/request";
@@ -33,16 +33,6 @@ const BOOKINGS = [
   }),
   buildBookingRequest({ id: "4", practiceName: "Wharfside Dental", note: "" }),
 ];
-
-/** Drops timers of 5 s or longer until the next page load, so that a toast outlasts its capture. */
-async function disableLongTimers(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply: (setTimer, _thisArg, args) =>
-        args[1] >= 5000 ? 0 : Reflect.apply(setTimer, window, args),
-    });
-  });
-}
 
 test("request form", async ({ page, signIn, expectedConsoleErrors }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
@@ -78,7 +68,7 @@ test("request without a report", async ({ page, signIn }) => {
   await page.getByRole("button", { name: "Send request" }).click();
   await captureScreen(page, "request-invalid");
 
-  await disableLongTimers(page);
+  await disableLongTimers(page, 5000);
   await page.getByRole("textbox").fill("Mornings are best, any day but Tuesday.");
   await page.getByRole("checkbox", { name: "I agree" }).click();
   await page.getByRole("button", { name: "Send request" }).click();

@@ -4,22 +4,14 @@ import sharp, { type Sharp } from "sharp";
 import { captureScreen } from "../captureScreen";
 import { expect, FAILED_REQUEST_PATTERN, test } from "../fixtures";
 import { openStoredDraft } from "../newReportDraft";
-import { expectHeading, pressButton, takePhoto } from "../newReportSteps";
+import { takePhoto } from "../newReportSteps";
+import { disableLongTimers, expectHeading, pressButton } from "../pageActions";
 
 const FRONT_MOUTH_URL = /\/mouths\/front\./;
 
 async function alterFrontMouth(page: Page, applyChange: (image: Sharp) => Sharp) {
   const body = await applyChange(sharp("server/dev/mouths/front.jpg")).toBuffer();
   await page.route(FRONT_MOUTH_URL, (route) => route.fulfill({ contentType: "image/jpeg", body }));
-}
-
-/** Drops each later timer of a second or more, which holds the countdown and the capture timeout. */
-async function suspendLongTimers(page: Page) {
-  await page.evaluate(`{
-    const startTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs) => (delayMs >= 1000 ? 0 : startTimer(callback, delayMs));
-    undefined;
-  }`);
 }
 
 test.beforeEach(async ({ page, signIn }) => {
@@ -51,7 +43,7 @@ test("capture: upper and lower photos", async ({ page }) => {
   await page.getByRole("switch", { name: "Timer" }).click();
   await captureScreen(page, "capture-lower");
 
-  await suspendLongTimers(page);
+  await disableLongTimers(page, 1000);
   await pressButton(page, "Take photo");
   await captureScreen(page, "capture-countdown");
 });
@@ -82,7 +74,7 @@ test("capture: failed and checking", async ({ page, expectedConsoleErrors }) => 
   await captureScreen(page, "capture-failed");
 
   await page.route(FRONT_MOUTH_URL, () => {});
-  await suspendLongTimers(page);
+  await disableLongTimers(page, 1000);
   await pressButton(page, "Take photo");
   await captureScreen(page, "capture-checking");
 });

@@ -2,7 +2,7 @@ import { captureScreen } from "../captureScreen";
 import { test } from "../fixtures";
 import { createLaunchOptions } from "../launchOptions";
 import { openStoredDraft } from "../newReportDraft";
-import { expectHeading, pressButton } from "../newReportSteps";
+import { expectHeading, pressButton } from "../pageActions";
 
 test.use({
   launchOptions: createLaunchOptions([

@@ -1,10 +1,9 @@
-import dayjs from "dayjs";
-
 import { buildBookingRequest } from "@test/factories";
 
 import { captureScreen } from "../captureScreen";
 import { environment } from "../environment";
 import { expect, FAILED_REQUEST_PATTERN, setOffline, test } from "../fixtures";
+import { MINOR_PROFILE } from "../newReportSteps";
 import { composeReport, REPORT_SAMPLES, stubReports } from "../sampleReports";
 
 const { typical, earlier, withinWeek, urgent } = REPORT_SAMPLES;
@@ -27,8 +26,7 @@ test("home: first visit and draft", async ({ page, signIn }) => {
 });
 
 test("home: first visit under 18", async ({ page, signIn }) => {
-  const dateOfBirth = dayjs().subtract(16, "year").format("YYYY-MM-DD");
-  await signIn({ profile: { displayName: "Robin Shah", dateOfBirth } });
+  await signIn({ profile: { ...MINOR_PROFILE, displayName: "Robin Shah" } });
   await page.goto("/");
   await expect(page.getByText("How it works")).toBeVisible();
   await captureScreen(page, "home-under-18");

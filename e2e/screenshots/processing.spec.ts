@@ -7,7 +7,8 @@ import { captureScreen } from "../captureScreen";
 import { environment } from "../environment";
 import { expect, FAILED_REQUEST_PATTERN, setOffline, test } from "../fixtures";
 import { openStoredDraft } from "../newReportDraft";
-import { expectHeading, MINOR_PROFILE, pressButton, takePhoto } from "../newReportSteps";
+import { MINOR_PROFILE, takePhoto } from "../newReportSteps";
+import { expectHeading, pressButton } from "../pageActions";
 
 const PROBLEM_HEADINGS: [ProblemCode, string][] = [
   ["internal_error", "We couldn't make your report"],

@@ -4,7 +4,8 @@ import { captureScreen } from "../captureScreen";
 import { environment } from "../environment";
 import { expect, FAILED_REQUEST_PATTERN, setOffline, test } from "../fixtures";
 import { openStoredDraft } from "../newReportDraft";
-import { expectHeading, MINOR_PROFILE, openQuestionnaire, pressButton } from "../newReportSteps";
+import { MINOR_PROFILE, openQuestionnaire } from "../newReportSteps";
+import { expectHeading, pressButton } from "../pageActions";
 
 const QUESTIONS_URL = `${environment.apiUrl}/questions`;
 

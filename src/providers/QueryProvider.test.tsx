@@ -1,9 +1,10 @@
 import NetInfo from "@react-native-community/netinfo";
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock } from "@test/apiMock";
 import { buildAccount } from "@test/factories";
 import { setAppState, setConnectivity, setOnline } from "@test/network";
 import { renderApp } from "@test/render";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 it("shows the offline banner only while offline", async () => {
   await renderApp({ url: "/more" });
@@ -49,7 +50,7 @@ it("refetches stale data when the app returns to the foreground", async () => {
   await renderApp({ url: "/more" });
 
   setAppState("background");
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTimers(60_000);
   setAppState("active");
 
   expect(await screen.findByText("Sam Jones")).toBeOnTheScreen();

@@ -1,9 +1,10 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, buildProblem, replyNever } from "@test/apiMock";
 import { buildBookingRequest } from "@test/factories";
 import { setOnline } from "@test/network";
 import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import type { BookingRequest } from "@/api/generated";
 import { queryClient } from "@/api/queryClient";
@@ -61,7 +62,7 @@ it("polls a queued request until it is sent", async () => {
   await renderBookings([SENT_BOOKING]);
   expect(await screen.findByText("Sending")).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTimers(10_000);
 
   expect(screen.getByText("Sent")).toBeOnTheScreen();
   expect(apiMock.history.get.filter(({ url }) => url === "/bookings")).toHaveLength(2);

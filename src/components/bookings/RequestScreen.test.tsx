@@ -1,9 +1,10 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, buildProblem, getRequestBodies, replyNever } from "@test/apiMock";
 import { buildBookingRequest, buildPractice, buildReport } from "@test/factories";
 import { setOnline } from "@test/network";
 import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/render";
-import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 const REQUEST_PATH = "/practices/1-101/request";
@@ -146,7 +147,7 @@ describe("sending", () => {
 
     fireEvent.press(getSendButton());
     fireEvent.press(getSendButton());
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTimers(100);
 
     expect(getSendButton()).toBeBusy();
     expect(getRequestBodies("post", "/bookings")).toHaveLength(1);

@@ -1,5 +1,6 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { buildAnsweredDraft } from "@test/newReportFactories";
-import { advanceTimers, emitCameraEvent, renderNewReport, takePhoto } from "@test/newReportRender";
+import { emitCameraEvent, renderNewReport, takePhoto } from "@test/newReportRender";
 import { pressButton } from "@test/pressButton";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";

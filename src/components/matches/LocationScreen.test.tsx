@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, buildProblem, getRequestBodies } from "@test/apiMock";
 import { buildReport } from "@test/factories";
 import { setOnline } from "@test/network";
@@ -45,7 +46,7 @@ describe("place search", () => {
     await renderLocation();
 
     typePlace(" L ");
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
 
     expect(screen.getByText(/Type 2 or more characters/)).toBeOnTheScreen();
     expect(apiMock.history.get.filter(({ url }) => url?.startsWith("/places"))).toEqual([]);

@@ -1,10 +1,11 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, buildProblem, replyNever } from "@test/apiMock";
 import { buildPractice } from "@test/factories";
 import { setOnline } from "@test/network";
 import { buildMatchList, REGISTER_ONLY_FIELDS } from "@test/practiceFactories";
 import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { MatchList } from "@/api/generated";
 
@@ -47,10 +48,10 @@ describe("a match", () => {
     await renderMatches(buildMatchList([buildPractice()]));
     await findMatchCard();
     jest.setSystemTime(new Date("2027-01-04T17:28:00"));
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTimers(60_000);
     expect(screen.getByText("Open until 17:30")).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(120_000));
+    await advanceTimers(120_000);
 
     expect(screen.getByText("Closed until Tuesday")).toBeOnTheScreen();
   });

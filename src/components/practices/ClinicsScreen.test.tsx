@@ -1,9 +1,10 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, replyNever } from "@test/apiMock";
 import { buildPractice, buildReport } from "@test/factories";
 import { setOnline } from "@test/network";
 import { pressButton } from "@test/pressButton";
 import { renderScreen } from "@test/render";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ClinicsScreen } from "./ClinicsScreen";
 
@@ -16,7 +17,7 @@ function renderClinics(reports = [buildReport({ id: "latest" }), buildReport({ i
 
 async function typeName(text: string, delayMs = 500) {
   fireEvent.changeText(screen.getByLabelText("Practice name"), text);
-  await act(() => jest.advanceTimersByTimeAsync(delayMs));
+  await advanceTimers(delayMs);
 }
 
 function listSearchUrls() {

@@ -1,3 +1,4 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, buildProblem, getRequestBodies } from "@test/apiMock";
 import { buildAccount, buildUnfinishedReport } from "@test/factories";
 import { setOnline } from "@test/network";
@@ -7,7 +8,7 @@ import {
   CONCERNS_QUESTION,
   PAIN_QUESTION,
 } from "@test/newReportFactories";
-import { advanceTimers, mockQuestions, renderNewReport } from "@test/newReportRender";
+import { mockQuestions, renderNewReport } from "@test/newReportRender";
 import {
   listUploadRequestSlots,
   mockReportServer,

@@ -1,7 +1,8 @@
+import { advanceTimers } from "@test/advanceTimers";
 import { apiMock, getRequestBodies, replyNever } from "@test/apiMock";
 import { buildAccount } from "@test/factories";
 import { buildAnsweredDraft, buildCompleteDraft } from "@test/newReportFactories";
-import { advanceTimers, renderNewReport } from "@test/newReportRender";
+import { renderNewReport } from "@test/newReportRender";
 import {
   listUploadRequestSlots,
   mockReportServer,
