@@ -23,7 +23,7 @@ export class ImportLog {
     this.reportProgress(`Read ${this.rowCount} rows`);
   }
 
-  skip(reason: string, example?: string): void {
+  skipRow(reason: string, example?: string): void {
     const skipped = this.skippedByReason.get(reason) ?? { reason, count: 0, examples: [] };
     skipped.count++;
     this.skippedCount++;

@@ -62,9 +62,9 @@ export async function readLocalities(paths: string[], log: ImportLog): Promise<L
     // "Bluntisham and Colne" is two villages, each of which is a locality.
     const isBuiltUpArea = kind === "BUA" && !/,| and /.test(cells.name);
     if (kind !== "LOC" && !isBuiltUpArea) {
-      log.skip("not a locality");
+      log.skipRow("not a locality");
     } else if (!coordinates || !cells.name || !cells.localityId) {
-      log.skip("no id, name or coordinates", position);
+      log.skipRow("no id, name or coordinates", position);
     } else {
       const area = (/^england$/i.test(cells.nation) && cells.county) || cells.district;
       const labelArea = AREA_NAME_BY_ONS_NAME.get(area) ?? (area || cells.nation);
@@ -102,7 +102,7 @@ function removeMisencodedNames(
       `${paths.join(", ")} is not Windows-1252 text: import it as the ONS publishes it`,
     );
   }
-  for (const { name } of misencoded) log.skip("misencoded name", name);
+  for (const { name } of misencoded) log.skipRow("misencoded name", name);
   return others;
 }
 

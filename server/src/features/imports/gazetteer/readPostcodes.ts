@@ -24,9 +24,9 @@ export async function* readPostcodes(paths: string[], log: ImportLog): AsyncGene
   for await (const { position, cells } of readTable(paths, POSTCODES_FORMAT, log)) {
     const code = parsePostcode(cells.code);
     const coordinates = parseUkCoordinates(cells.lat, cells.lng);
-    if (/\d/.test(cells.terminatedOn)) log.skip("terminated postcode");
-    else if (!code) log.skip("invalid postcode", position);
-    else if (!coordinates) log.skip("no coordinates in the UK", position);
+    if (/\d/.test(cells.terminatedOn)) log.skipRow("terminated postcode");
+    else if (!code) log.skipRow("invalid postcode", position);
+    else if (!coordinates) log.skipRow("no coordinates in the UK", position);
     else yield { code, lat: coordinates.lat, lng: coordinates.lng };
   }
 }

@@ -83,7 +83,7 @@ export async function importServiceSearch(db: Database, input: ImportInput): Pro
     input.log.reportProgress(`Reading ${path}`);
     for (const [index, organisation] of (await readOrganisations(path)).entries()) {
       input.log.countRow();
-      if (organisation.OrganisationTypeId !== "DEN") input.log.skip("not a dentist");
+      if (organisation.OrganisationTypeId !== "DEN") input.log.skipRow("not a dentist");
       else rows.push(convertToRow(organisation, `${path} value[${index}]`, datedInput.sourceDate));
     }
   }

@@ -55,7 +55,7 @@ export function buildNhsRecords(rows: NhsRow[], input: DatedInput): NhsRecord[] 
   const records = rows.flatMap((row) => {
     const postcode = parsePostcode(row.postcode);
     if (!postcode || !row.nhsCode) {
-      log.skip("no NHS code or invalid postcode", row.position);
+      log.skipRow("no NHS code or invalid postcode", row.position);
       return [];
     }
     const address = isRecent ? parseEmail(row.email ?? "") : undefined;
@@ -73,7 +73,7 @@ export function buildNhsRecords(rows: NhsRow[], input: DatedInput): NhsRecord[] 
 
   return Object.values(groupBy(records, (record) => record.nhsCode)).flatMap((copies) => {
     if (copies.every((copy) => isEqual(copy, copies[0]))) return copies.slice(0, 1);
-    for (const { nhsCode } of copies) log.skip("NHS code repeated with other values", nhsCode);
+    for (const { nhsCode } of copies) log.skipRow("NHS code repeated with other values", nhsCode);
     return [];
   });
 }
@@ -91,7 +91,7 @@ export async function saveNhsRecords(
   for (const join of nhsJoins) {
     for (const { source, nhsCode, name, postcode } of join.records) {
       if (join.status !== "joined" && importedKeys.has(`${source} ${nhsCode}`)) {
-        log.skip(SKIP_REASON_BY_STATUS[join.status], `${nhsCode} ${name}, ${postcode}`);
+        log.skipRow(SKIP_REASON_BY_STATUS[join.status], `${nhsCode} ${name}, ${postcode}`);
       }
     }
   }

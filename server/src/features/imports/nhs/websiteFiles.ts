@@ -52,7 +52,7 @@ export async function readDentists({ paths, log }: DatedInput): Promise<NhsRow[]
   return (await readAllRows(paths, DENTISTS_FORMAT, log)).flatMap(({ position, cells }) => {
     // The website's files of pharmacies and GP surgeries have the same columns.
     if (!/^dent/i.test(cells.type)) {
-      log.skip("not a dentist");
+      log.skipRow("not a dentist");
       return [];
     }
     const addressFields = [cells.address1, cells.address2, cells.address3, cells.city];
@@ -70,9 +70,9 @@ export async function readOpeningTimes({
     const [open = "", close = ""] = times.split(/\p{Dash}/u);
     const interval = parseInterval(parseDay(day), open, close);
     if (cells.type.toLowerCase() !== "general" || parseBoolean(cells.isOpen) === false) {
-      log.skip("not a weekly opening time");
+      log.skipRow("not a weekly opening time");
     } else if (!interval) {
-      log.skip("invalid day or times", `${position}: "${day} ${times}"`);
+      log.skipRow("invalid day or times", `${position}: "${day} ${times}"`);
     } else {
       intervalsById.set(organisationId, [...(intervalsById.get(organisationId) ?? []), interval]);
     }
@@ -91,7 +91,7 @@ export async function readAcceptance({ paths, log, sourceDate }: DatedInput): Pr
   return rows.flatMap(({ position, cells }) => {
     const details = parseStatus(cells, dateByText.get(cells.confirmedOn) ?? sourceDate);
     if (details) return { ...cells, source: "acceptance", position, addressFields: [], details };
-    log.skip("unknown status", `${position}: "${cells.status}"`);
+    log.skipRow("unknown status", `${position}: "${cells.status}"`);
     return [];
   });
 }

@@ -30,7 +30,7 @@ export async function importOverrides(db: Database, input: ImportInput): Promise
 
   const { writtenCount, unmatchedOverrideIds } = await rebuildPractices(db);
   for (const practiceId of unmatchedOverrideIds.filter((id) => importedIds.has(id))) {
-    input.log.skip("unknown practice id; applies once a register lists it", practiceId);
+    input.log.skipRow("unknown practice id; applies once a register lists it", practiceId);
   }
   return { addedCount: 0, updatedCount: writtenCount, closedCount: 0 };
 }
@@ -77,7 +77,7 @@ async function readOverrides(path: string, log: ImportLog): Promise<Map<string, 
         (issue) =>
           `${OVERRIDES_FORMAT.columns[issue.path[0] as OverrideColumn][0]} ${issue.message}`,
       );
-      log.skip("invalid value", `${position}: ${messages.join("; ")}`);
+      log.skipRow("invalid value", `${position}: ${messages.join("; ")}`);
       continue;
     }
     const { practiceId } = result.data;

@@ -39,7 +39,7 @@ export function createRegisterImporter(format: RegisterFormat): Importer {
     const { unlocatedEntries } = await rebuildPractices(db);
     for (const { name, postcode, nation, isOpen } of unlocatedEntries) {
       if (isOpen && nation === format.nation) {
-        input.log.skip("postcode district not in the gazetteer", `${name}, ${postcode}`);
+        input.log.skipRow("postcode district not in the gazetteer", `${name}, ${postcode}`);
       }
     }
     return { addedCount, updatedCount: writtenCount - addedCount, closedCount };

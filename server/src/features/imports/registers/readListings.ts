@@ -32,17 +32,17 @@ export async function readListings(
     const row = format.mapRow(cells);
     const skipReason = row.skipReason ?? getSkipReason(row);
     if (skipReason) {
-      log.skip(skipReason);
+      log.skipRow(skipReason);
       continue;
     }
     const postcode = parsePostcode(row.postcode);
     const { name, addressLines } = parseNameAndAddress(row);
     if (!postcode) {
-      log.skip("invalid postcode", `${position}: "${row.postcode}"`);
+      log.skipRow("invalid postcode", `${position}: "${row.postcode}"`);
     } else if (!name) {
-      log.skip("no name", position);
+      log.skipRow("no name", position);
     } else if (row.registerId !== undefined && !/^[\w-]{1,40}$/.test(row.registerId)) {
-      log.skip("invalid id", `${position}: "${row.registerId}"`);
+      log.skipRow("invalid id", `${position}: "${row.registerId}"`);
     } else {
       listings.push({
         registerIds: row.registerId ? [row.registerId] : [],
