@@ -1,0 +1,1 @@
+"""Trains the tooth detector and the mark classifier, and exports both to ONNX."""
