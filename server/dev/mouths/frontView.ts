@@ -47,8 +47,8 @@ export function drawFrontView(): string {
   return `${drawLips(
     LIP_PATH,
     OPENING_PATH,
-    `<ellipse rx="130" ry="84" fill="url(#gum)" filter="url(#soft)"/>
-    <path d="M-140 -8Q0 10 140 -8" fill="none" stroke="#3d1119" stroke-width="12" filter="url(#soft)"/>
+    `<ellipse rx="123" ry="90" fill="url(#gum)" filter="url(#soft)"/>
+    <path d="M-140 -8Q0 10 140 -8" fill="none" stroke="#3d1119" stroke-width="22" filter="url(#wide)"/>
     <g transform="scale(1 -1)">${drawRow(LOWER_CROWNS)}</g>
     ${drawRow(UPPER_CROWNS)}`,
   )}

@@ -28,8 +28,12 @@ const QUADRANT = [
   { ...PREMOLAR, transform: "translate(71.4 -37.2) rotate(59.4)" },
   { ...PREMOLAR, transform: "translate(82.9 -14.4) rotate(67)" },
   { ...MOLAR, transform: FIRST_MOLAR_TRANSFORM },
-  { ...MOLAR, transform: "translate(100.1 48) rotate(81) scale(0.97)" },
+  { ...MOLAR, transform: "translate(100 46.5) rotate(81) scale(0.88 0.95)" },
 ];
+const UPPER_QUADRANT = QUADRANT.with(0, {
+  ...INCISOR,
+  transform: "translate(13.6 -86.3) rotate(13.9) scale(1.05 1.4)",
+});
 
 const GUM_PATH = "M-103.5 74A104 186 0 0 1 -20 -83Q0 -91 20 -83A104 186 0 0 1 103.5 74";
 const LIP_PATH =
@@ -37,8 +41,8 @@ const LIP_PATH =
 const OPENING_PATH =
   "M0 -119C80 -119 143 -50 143 40C143 100 80 123 0 123S-143 100 -143 40C-143 -50 -80 -119 0 -119z";
 
-function drawArch(): string {
-  const teeth = QUADRANT.map(
+function drawTeeth(quadrant: typeof QUADRANT): string {
+  const teeth = quadrant.map(
     ({ outline, groove, transform }) => `<g transform="${transform} scale(1.05)">
       <path d="${outline}" fill="#8f3642" stroke="#8f3642" stroke-width="2" opacity="0.7" filter="url(#soft)"/>
       <path d="${outline}" fill="url(#enamel)" stroke="#c9b08f" stroke-width="0.4"/>
@@ -46,48 +50,57 @@ function drawArch(): string {
       <path d="${groove}" fill="none" stroke="#e0cfac" stroke-width="0.7" filter="url(#fine)"/>
     </g>`,
   );
+  return drawBothSides(teeth.join(""));
+}
+
+function drawGums(): string {
   return `
-    <path d="${GUM_PATH}" fill="none" stroke="#cf747c" stroke-width="56" filter="url(#soft)"/>
-    <path d="${GUM_PATH}" fill="none" stroke="#eba0a0" stroke-width="44" filter="url(#wide)"/>
-    ${drawBothSides(teeth.join(""))}`;
+    <path d="${GUM_PATH}" fill="none" stroke="#dc8888" stroke-width="54" filter="url(#soft)"/>
+    <path d="${GUM_PATH}" fill="none" stroke="#eba0a0" stroke-width="44" filter="url(#wide)"/>`;
 }
 
 /** Draws a dark mark on the first molar on the image's right. */
 function drawMark(scale: number): string {
   return `<g transform="${FIRST_MOLAR_TRANSFORM} scale(${scale})">
-    <ellipse rx="7" ry="6" fill="#9a6a35" opacity="0.7" filter="url(#soft)"/>
+    <ellipse rx="${7 * scale}" ry="${6 * scale}" fill="#9a6a35" opacity="0.7" filter="url(#soft)"/>
     <path d="M-10 -1L-4 1L4 0L10 2M1 -9L-1 -3L0 4L-2 9" fill="none" stroke="#54341a" stroke-width="1.5" filter="url(#fine)"/>
-    <path d="M-5 -1Q-3 -5 1 -4T5 1Q3 5 -1 4T-5 -1z" fill="#2f1c10" filter="url(#fine)"/>
+    <path d="M-5 -1Q-3 -5 1 -4T5 1Q3 5 -1 4T-5 -1z" transform="scale(${scale ** 3})" fill="#2f1c10" filter="url(#fine)"/>
   </g>`;
 }
 
 /** The upper arch with a small mark on 16, which an unmirrored photo shows on its left. */
 export function drawUpperView(): string {
-  const rugae = `<path d="M5 -54Q16 -60 26 -51M5 -40Q22 -47 37 -34M6 -25Q26 -31 44 -16"
-    fill="none" stroke="#f6c0b8" stroke-width="3.5" opacity="0.7" filter="url(#soft)"/>`;
+  const rugaePath =
+    "M4 -56Q10 -62 16 -57T28 -54M4 -43Q12 -51 22 -43T41 -38M6 -28Q16 -37 28 -28T50 -21";
+  const rugae = `<g opacity="0.4" fill="none" stroke-width="3.5" filter="url(#soft)">
+    <path d="${rugaePath}" stroke="#cc7676" transform="translate(0 3)"/>
+    <path d="${rugaePath}" stroke="#f6c0b8"/>
+  </g>`;
   return drawLips(
     LIP_PATH,
     OPENING_PATH,
     `<path d="${GUM_PATH}Q90 112 0 100Q-90 112 -103.5 74z" fill="url(#palate)" filter="url(#soft)"/>
-    <ellipse cy="5" rx="1.6" ry="66" fill="#f6c6bc" opacity="0.7" filter="url(#soft)"/>
-    ${drawArch()}${drawBothSides(rugae)}
-    <g transform="scale(-1 1)">${drawMark(0.6)}</g>`,
+    ${drawGums()}
+    <ellipse cy="15" rx="76" ry="80" fill="url(#palate)" filter="url(#wide)"/>
+    <ellipse cy="15" rx="1.6" ry="80" fill="#f8d2c6" opacity="0.25" filter="url(#soft)"/>
+    ${drawBothSides(rugae)}${drawTeeth(UPPER_QUADRANT)}
+    <g transform="scale(-1 1)">${drawMark(0.65)}</g>`,
   );
 }
 
 /** The lower arch with a large mark on 36, which an unmirrored photo shows on its right. */
 export function drawLowerView(): string {
-  const tonguePath = "M0 -52C42 -52 68 10 72 70Q76 150 0 150T-72 70C-68 10 -42 -52 0 -52z";
+  const tonguePath = "M0 -30C52 -30 72 16 74 70Q76 150 0 150T-74 70C-72 16 -52 -30 0 -30z";
   const mouth = drawLips(
     LIP_PATH,
     OPENING_PATH,
     `<path d="${GUM_PATH}z" fill="#a04656"/>
-    ${drawArch()}
+    ${drawGums()}${drawTeeth(QUADRANT)}
     <path d="${tonguePath}" fill="#5c1a26" opacity="0.8" filter="url(#wide)"/>
     <path d="${tonguePath}" fill="url(#tongue)"/>
-    <ellipse cy="45" rx="1.8" ry="66" fill="#b85866" opacity="0.6" filter="url(#soft)"/>
+    <ellipse cy="60" rx="4" ry="50" fill="#b85866" opacity="0.6" filter="url(#wide)"/>
     ${drawBothSides('<ellipse cx="26" cy="30" rx="9" ry="32" fill="#f7bcbc" opacity="0.4" filter="url(#wide)"/>')}
-    ${drawMark(1.2)}`,
+    ${drawMark(1.08)}`,
   );
   return `<g transform="scale(1 -1)">${mouth}</g>`;
 }

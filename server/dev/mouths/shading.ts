@@ -12,7 +12,7 @@ export function drawCanvas(content: string): string {
       ${drawRadialGradient("lip", "#9c414b", "#c2666c", "#cf7f7e")}
       ${drawRadialGradient("throat", "#3d1119", "#6b232e", "#9a3f4b")}
       ${drawRadialGradient("gum", "#eea3a3", "#dd8489", "#a94a57")}
-      ${drawRadialGradient("palate", "#efb0a6", "#e29490", "#c96e76")}
+      ${drawRadialGradient("palate", "#c48474", "#d68c82", "#e49694")}
       ${drawRadialGradient("tongue", "#e8949a", "#d67881", "#a94c5a")}
       ${drawRadialGradient("enamel", "#fffdf6", "#f6eedb", "#d9c7a5")}
     </defs>

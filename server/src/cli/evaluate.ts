@@ -7,6 +7,7 @@ import { loadLabelledPhotos, SPLITS, type Split } from "./evaluation/labelledPho
 import { formatMetrics } from "./evaluation/metric.ts";
 import { loadNoMouthPictures } from "./evaluation/noMouthPictures.ts";
 import { measureRejection } from "./evaluation/rejectionMetrics.ts";
+import { runCommand } from "./runCommand.ts";
 
 interface Options {
   split: Split;
@@ -26,11 +27,11 @@ async function printEvaluation(photoDirectory: string, options: Options): Promis
   console.log(formatMetrics(metrics.flat()));
 }
 
-const command = new Command("evaluate")
+const command = new Command("npm run evaluate --")
   .description("Measures the production photo analysis against labelled photos.")
   .argument("<photoDirectory>", "holds one directory per dataset, each with annotations.json.gz")
   .addOption(new Option("--split <split>").choices(SPLITS).default("validation"))
   .option("--negatives <directory>", "pictures with no mouth (default: generated textures)")
   .action(printEvaluation);
 
-await command.parseAsync().catch((error: unknown) => command.error(String(error)));
+await runCommand(() => command.parseAsync());

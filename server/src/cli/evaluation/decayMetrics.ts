@@ -1,5 +1,6 @@
 import { containsPoint, getCenter } from "../../features/analysis/box.ts";
 import type { PhotoAnalyzer } from "../../features/analysis/photoAnalysis.ts";
+import { isMolar } from "../../features/analysis/toothNumbering.ts";
 import { type LabelledPhoto, selectBoxes } from "./labelledPhotos.ts";
 import { computeRate, type Metric } from "./metric.ts";
 import { dimPhoto, padPhoto, type Perturbation, rotatePhoto } from "./perturbations.ts";
@@ -33,7 +34,7 @@ async function collectOutcomes(
     const prediction = await predictTeeth(analyzer, photo, perturbed?.upload);
     const teeth = (prediction ?? []).map(({ box, fdi, level }) => ({
       center: perturbed?.mapToSource?.(getCenter(box)) ?? getCenter(box),
-      isMolar: fdi % 10 >= 6,
+      isMolar: isMolar(fdi),
       isFlagged: level !== "none",
     }));
     const decayBoxes = selectBoxes(photo, ["D", "d"]);

@@ -1,21 +1,32 @@
 import { z } from "zod";
 import type { Box } from "./box.ts";
 import type { RunModel } from "./inference.ts";
-import type { ToothLevel } from "./photoAnalysis.ts";
+import type { PhotoSlot, ToothLevel } from "./photoAnalysis.ts";
 import { resampleRegion, type RgbImage } from "./rgbImage.ts";
-import type { NumberedTooth } from "./toothNumbering.ts";
+import { isMolar, type NumberedTooth } from "./toothNumbering.ts";
 
 /** The long side of the training photos, so that tooth crops have the same level of detail. */
 const MAX_REGION_SIDE_PX = 512;
-const WATCH_THRESHOLD = 0.5;
-const CONCERN_THRESHOLD = 0.5;
+
+// Chosen on the validation split. Molars have a lower threshold because most decay is on them.
+const MOLAR_DECAY_THRESHOLD = 0.33;
+const DECAY_THRESHOLD = 0.55;
+const LESION_THRESHOLD = 0.75;
+const CONCERN_THRESHOLD = 0.19;
 
 export interface ScoredTooth extends NumberedTooth {
-  markProbability: number;
+  /** Trained on phone photos, almost all of biting surfaces. */
+  decayProbability: number;
+  /** Trained on lesion outlines in mostly front and side views. */
+  lesionProbability: number;
   cavityProbability: number;
 }
 
-const outputSchema = z.object({ marks: z.array(z.number()), cavities: z.array(z.number()) });
+const outputSchema = z.object({
+  decay: z.array(z.number()),
+  lesion: z.array(z.number()),
+  cavity: z.array(z.number()),
+});
 
 /** `teeth` must be non-empty and lie in `region`. The model crops each tooth itself. */
 export async function scoreMarks(
@@ -35,17 +46,21 @@ export async function scoreMarks(
     (box.x + box.width - region.x) / region.width,
     (box.y + box.height - region.y) / region.height,
   ]);
-  const { marks, cavities } = outputSchema.parse(
+  const { decay, lesion, cavity } = outputSchema.parse(
     await runModel({ model: "markClassifier", image: regionImage, boxCorners }),
   );
   return teeth.map((tooth, index) => ({
     ...tooth,
-    markProbability: marks[index]!,
-    cavityProbability: cavities[index]!,
+    decayProbability: decay[index]!,
+    lesionProbability: lesion[index]!,
+    cavityProbability: cavity[index]!,
   }));
 }
 
-export function selectLevel({ markProbability, cavityProbability }: ScoredTooth): ToothLevel {
-  if (markProbability < WATCH_THRESHOLD) return "none";
-  return cavityProbability < CONCERN_THRESHOLD ? "watch" : "concern";
+export function selectLevel(tooth: ScoredTooth, slot: PhotoSlot): ToothLevel {
+  // Two heads trained on different datasets must agree, which suppresses false concerns.
+  if (tooth.cavityProbability * tooth.decayProbability >= CONCERN_THRESHOLD) return "concern";
+  if (slot === "front") return tooth.lesionProbability >= LESION_THRESHOLD ? "watch" : "none";
+  const threshold = isMolar(tooth.fdi) ? MOLAR_DECAY_THRESHOLD : DECAY_THRESHOLD;
+  return tooth.decayProbability >= threshold ? "watch" : "none";
 }

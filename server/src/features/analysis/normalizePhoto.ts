@@ -1,9 +1,11 @@
 import sharp from "sharp";
 
 const MAX_PIXEL_COUNT = 50_000_000;
+/** A progressive JPEG or interlaced PNG is held in memory whole, at up to 8 bytes per pixel. */
+const MAX_PROGRESSIVE_PIXEL_COUNT = 13_000_000;
 const MAX_SIDE_PX = 1280;
 const JPEG_QUALITY = 92;
-const SUPPORTED_FORMATS = ["jpeg", "png", "webp"];
+const SUPPORTED_SIGNATURES = /^(\xff\xd8\xff|\x89PNG\r\n|RIFF.{4}WEBP)/s;
 
 export class InvalidPhotoError extends Error {
   override readonly name = "InvalidPhotoError";
@@ -30,22 +32,18 @@ function throwDecodingError(cause: unknown): never {
 
 /** @throws InvalidPhotoError unless `upload` is a complete JPEG, PNG or WebP within the limit. */
 export async function normalizePhoto(upload: Buffer): Promise<NormalizedPhoto> {
-  if (upload.length === 0) {
-    throw new InvalidPhotoError("photo_unreadable", "upload has 0 bytes");
+  // Checked first, so that an upload never reaches sharp's SVG, TIFF or HEIF parser.
+  if (!SUPPORTED_SIGNATURES.test(upload.toString("latin1", 0, 12))) {
+    throw new InvalidPhotoError("photo_unreadable", "upload must be a JPEG, PNG or WebP file");
   }
-  // metadata() reads only the header, so the checks below run before any pixel is decoded.
+  // metadata() reads only the header, so the size check runs before any pixel is decoded.
   const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(throwDecodingError);
-  if (!SUPPORTED_FORMATS.includes(format)) {
-    throw new InvalidPhotoError(
-      "photo_unreadable",
-      `upload format must be one of ${SUPPORTED_FORMATS.join(", ")}, received ${format}`,
-    );
-  }
-  if (width * height > MAX_PIXEL_COUNT) {
+  const { width, height, isProgressive } = await image.metadata().catch(throwDecodingError);
+  const maxPixelCount = isProgressive ? MAX_PROGRESSIVE_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  if (width * height > maxPixelCount) {
     throw new InvalidPhotoError(
       "photo_too_large",
-      `upload must have at most ${MAX_PIXEL_COUNT} pixels, received ${width}x${height}`,
+      `upload must have at most ${maxPixelCount} pixels, received ${width}x${height}`,
     );
   }
   const jpeg = await image

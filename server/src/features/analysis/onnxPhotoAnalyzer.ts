@@ -23,7 +23,7 @@ export async function createOnnxPhotoAnalyzer(): Promise<PhotoAnalyzer> {
       teeth: scoredTeeth.map((tooth) => ({
         fdi: tooth.fdi,
         boundingBox: [tooth.box.x, tooth.box.y, tooth.box.width, tooth.box.height],
-        level: selectLevel(tooth),
+        level: selectLevel(tooth, slot),
       })),
     };
   }

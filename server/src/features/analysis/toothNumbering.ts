@@ -36,6 +36,10 @@ interface Alignment {
 
 const EMPTY_ALIGNMENT: Alignment = { teeth: [], lastArchIndex: -1, score: 0 };
 
+export function isMolar(fdi: number): boolean {
+  return fdi % 10 >= 6;
+}
+
 function scoreAssignment({ score, typeProbabilities }: ToothCandidate, fdi: number): number {
   const isThirdMolar = fdi % 10 === 8;
   const probability = typeProbabilities.at(isThirdMolar ? -1 : (fdi % 10) - 1) ?? 0;
