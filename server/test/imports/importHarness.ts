@@ -52,8 +52,7 @@ export async function createFileImporter(db: Database) {
     return runImport(db, format, {
       paths,
       currentDate: CURRENT_DATE,
-      // Fixtures are far shorter than the published files.
-      allowsShrink: true,
+      allowsShrink: false,
       log,
       ...input,
     });

@@ -48,9 +48,7 @@ describe("postcodes", () => {
     const rows = Array.from({ length: 90 }, (_, index) => ({ pcds: `LS${index + 1} 4AP` }));
     await importFiles("postcodes", buildPostcodesFile(rows));
 
-    const truncatedFile = buildPostcodesFile(rows.slice(0, 85));
-
-    await expect(importFiles("postcodes", truncatedFile, { allowsShrink: false })).rejects.toThrow(
+    await expect(importFiles("postcodes", buildPostcodesFile(rows.slice(0, 85)))).rejects.toThrow(
       "looks truncated",
     );
   });

@@ -13,12 +13,7 @@ export function createRegisterImporter(format: RegisterFormat): Importer {
   return async (db, input) => {
     const listings = await readListings(format, input);
     const keys = uniq(listings.map(({ identity, postcode }) => `${identity.nameKey} ${postcode}`));
-    await recordEdition(db, input, {
-      dataset: format.nation,
-      keyCount: keys.length,
-      keys,
-      typicalKeyCount: format.typicalPracticeCount,
-    });
+    await recordEdition(db, input, { dataset: format.nation, keyCount: keys.length, keys });
 
     const storedEntries = await db
       .selectFrom("registerEntries")

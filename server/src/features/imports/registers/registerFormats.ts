@@ -20,8 +20,6 @@ export interface RegisterFormat<Column extends string = string> extends TableFor
   nation: Nation;
   /** Starts the id of a practice that has no register id. */
   idPrefix: string;
-  /** The approximate number of practices in a published edition. */
-  typicalPracticeCount: number;
   mapRow(cells: Record<Column, string>): RegisterRow;
 }
 
@@ -37,7 +35,6 @@ export const CQC_FORMAT = defineRegister({
   description: "the CQC care directory",
   nation: "england",
   idPrefix: "cqc",
-  typicalPracticeCount: 11_000,
   columns: {
     id: ["CQC Location ID (for office use only)", "CQC Location (for office use only)"],
     name: ["Name"],
@@ -64,7 +61,6 @@ export const SCOTLAND_FORMAT = defineRegister({
   description: "Public Health Scotland's list of dental practices",
   nation: "scotland",
   idPrefix: "phs",
-  typicalPracticeCount: 980,
   columns: {
     id: ["Dental_Practice_Code"],
     address1: ["address1"],
@@ -83,7 +79,6 @@ export const WALES_FORMAT = defineRegister({
   description: "Healthcare Inspectorate Wales's service directory",
   nation: "wales",
   idPrefix: "hiw",
-  typicalPracticeCount: 550,
   columns: {
     name: ["Service name"],
     type: ["Type of establishment"],
@@ -103,7 +98,6 @@ export const NORTHERN_IRELAND_FORMAT = defineRegister({
   description: "the Business Services Organisation's dental surgery list",
   nation: "northern_ireland",
   idPrefix: "bso",
-  typicalPracticeCount: 350,
   columns: {
     address1: ["ADDRESS1", "ADDRESS"],
     address2: ["ADDRESS2"],
