@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { RowGroup, SectionHeading, Text } from "@/components/ui";
+import { NumberDisc, RowGroup, SectionHeading, Text } from "@/components/ui";
 
 export function QuestionsSection({ questions }: { questions: string[] }): ReactElement {
   const { t } = useTranslation("reports");
@@ -12,16 +12,7 @@ export function QuestionsSection({ questions }: { questions: string[] }): ReactE
       <RowGroup isDashed>
         {questions.map((question, index) => (
           <View key={question} accessible className="flex-row items-start gap-3 py-3.5">
-            <View className="h-7 w-7 items-center justify-center rounded-full bg-brand-tint">
-              <Text
-                variant="secondary"
-                color="brand"
-                maxFontSizeMultiplier={1.3}
-                className="font-bold"
-              >
-                {index + 1}
-              </Text>
-            </View>
+            <NumberDisc itemNumber={index + 1} />
             <Text className="flex-1 pt-0.5">{question}</Text>
           </View>
         ))}

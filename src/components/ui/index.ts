@@ -13,6 +13,7 @@ export { IconButton } from "./IconButton";
 export { IconDisc } from "./IconDisc";
 export { IconLabel } from "./IconLabel";
 export { Notice } from "./Notice";
+export { NumberDisc } from "./NumberDisc";
 export { Pill } from "./Pill";
 export { RailedRow } from "./RailedRow";
 export { RoundAction } from "./RoundAction";

@@ -22,7 +22,7 @@ export const urgentHelp = {
     ],
   },
   call: "Call 111",
-  callFailed: "This device can't make calls. Dial 111 from a phone.",
+  callFailed: "The call didn't start. Dial 111 from a phone.",
   online: "111 online",
   knockedOutTooth: {
     title: "If a tooth is knocked out",
