@@ -37,6 +37,15 @@ it("deletes all photos", async () => {
   expect(cachePhotoFiles.hasPhoto(fileName)).toBe(false);
 });
 
+it("deletes a frame that an interrupted capture left behind", async () => {
+  const frame = new File(Paths.cache, "Camera", "frame.jpg");
+  frame.create({ intermediates: true });
+
+  await cachePhotoFiles.deleteAllPhotos();
+
+  expect(frame.exists).toBe(false);
+});
+
 it("ignores the deletion of a photo that the OS has removed", () => {
   expect(() => cachePhotoFiles.deletePhoto("removed.jpg")).not.toThrow();
 });

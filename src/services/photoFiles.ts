@@ -15,6 +15,9 @@ export interface PhotoFiles {
   deleteAllPhotos: () => Promise<void>;
 }
 
+/** Where expo-camera and expo-image-manipulator leave files if the app is killed in a capture. */
+const TEMPORARY_DIRECTORY_NAMES = ["Camera", "ImageManipulator"];
+
 // The cache directory is excluded from iCloud backups. The OS may empty it when storage is low.
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.cache, "draftPhotos");
@@ -46,5 +49,8 @@ export const cachePhotoFiles: PhotoFiles = {
     return filePart as unknown as Blob;
   },
   deletePhoto: (fileName) => deleteIfPresent(getPhotoFile(fileName)),
-  deleteAllPhotos: async () => deleteIfPresent(getPhotoDirectory()),
+  async deleteAllPhotos() {
+    deleteIfPresent(getPhotoDirectory());
+    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+  },
 };
