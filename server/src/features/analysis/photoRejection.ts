@@ -5,6 +5,7 @@ import type { Detection, ToothCandidate } from "./toothDetection.ts";
 import { scoreIncisorsAtTop } from "./toothNumbering.ts";
 
 const MIN_HIGHLIGHT_LUMA = 72;
+const MIN_HIGHLIGHT_FRACTION = 0.05;
 const MIN_SHARPNESS = 0.76;
 const DERIVATIVE_STEP_PX = 2;
 const MIN_SLOT_PROBABILITY = 0.3;
@@ -17,15 +18,19 @@ const MIN_CONFIDENT_TOOTH_COUNT = 5;
 const CONFIDENT_TOOTH_SCORE = 0.6;
 
 function convertToLuma({ pixels, width, height }: RgbImage): Uint8Array {
-  return new Uint8Array(width * height).map(
-    (_, index) =>
-      0.299 * pixels[3 * index]! + 0.587 * pixels[3 * index + 1]! + 0.114 * pixels[3 * index + 2]!,
-  );
+  const luma = new Uint8Array(width * height);
+  for (let index = 0; index < luma.length; index++) {
+    luma[index] =
+      0.299 * pixels[3 * index]! + 0.587 * pixels[3 * index + 1]! + 0.114 * pixels[3 * index + 2]!;
+  }
+  return luma;
 }
 
-/** The 95th percentile follows the teeth, so dark skin or a dark background does not lower it. */
-function computeHighlightLuma(luma: Uint8Array): number {
-  return luma.toSorted()[Math.floor(0.95 * luma.length)]!;
+/** Counts highlights, which are the teeth, so dark skin or a dark background has no effect. */
+function isTooDark(luma: Uint8Array): boolean {
+  let highlightCount = 0;
+  for (const value of luma) if (value >= MIN_HIGHLIGHT_LUMA) highlightCount++;
+  return highlightCount < MIN_HIGHLIGHT_FRACTION * luma.length;
 }
 
 /**
@@ -87,7 +92,7 @@ function computeSlotProbability(detection: Detection, slot: PhotoSlot): number {
 export function findRejectionCode(detection: Detection, slot: PhotoSlot): RejectionCode | null {
   const { regionImage, viewProbabilities, candidates } = detection;
   const luma = convertToLuma(regionImage);
-  if (computeHighlightLuma(luma) < MIN_HIGHLIGHT_LUMA) return "too_dark";
+  if (isTooDark(luma)) return "too_dark";
   if (viewProbabilities.noMouth > MAX_NO_MOUTH_PROBABILITY) return "no_mouth";
   // Blur hides teeth from the detector, so it is checked before the tooth count.
   if (isBlurred(luma, regionImage)) return "blurred";

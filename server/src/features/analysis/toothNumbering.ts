@@ -47,15 +47,19 @@ function scoreAssignment({ score, typeProbabilities }: ToothCandidate, fdi: numb
   return DETECTION_REWARD * score + Math.log(probability + MIN_TYPE_PROBABILITY) - penalty;
 }
 
-/** Penalizes each skipped FDI number, and any distance that the skipped teeth do not explain. */
-function computeTransitionPenalty(prefix: Alignment, box: Box, archIndex: number): number {
-  const previousBox = prefix.teeth.at(-1)?.box;
-  if (!previousBox) return 0;
+/** The center distance from the last tooth of `prefix` to `box`, in tooth sizes. */
+function computeDistance(prefix: Alignment, box: Box): number {
+  const previousBox = prefix.teeth.at(-1)?.box ?? box;
   const [start, end] = [getCenter(previousBox), getCenter(box)];
-  const distance = Math.hypot(
+  return Math.hypot(
     (2 * (end.x - start.x)) / (previousBox.width + box.width),
     (2 * (end.y - start.y)) / (previousBox.height + box.height),
   );
+}
+
+/** Penalizes each skipped FDI number, and any distance that the skipped teeth do not explain. */
+function computeTransitionPenalty(prefix: Alignment, distance: number, archIndex: number): number {
+  if (prefix.teeth.length === 0) return 0;
   const missingCount = archIndex - prefix.lastArchIndex - 1;
   const unexplainedGap = Math.max(0, distance - MAX_NEIGHBOR_DISTANCE * (missingCount + 1));
   const gapPenalty = Math.min(MAX_GAP_PENALTY, UNEXPLAINED_GAP_PENALTY * unexplainedGap);
@@ -74,13 +78,17 @@ function alignArch(sortedCandidates: ToothCandidate[], jaw: Jaw): Alignment {
   const alignments = [EMPTY_ALIGNMENT];
   for (const candidate of sortedCandidates) {
     const recentAlignments = alignments.slice(-LOOKBACK_COUNT * ARCH_FDI_NUMBERS[jaw].length);
+    const transitions = [EMPTY_ALIGNMENT, ...recentAlignments].map((prefix) => ({
+      prefix,
+      distance: computeDistance(prefix, candidate.box),
+    }));
     const extensions = ARCH_FDI_NUMBERS[jaw].map((fdi, archIndex) => {
       const { teeth, score } = selectBest(
-        [EMPTY_ALIGNMENT, ...recentAlignments]
-          .filter((prefix) => prefix.lastArchIndex < archIndex)
-          .map((prefix) => ({
+        transitions
+          .filter(({ prefix }) => prefix.lastArchIndex < archIndex)
+          .map(({ prefix, distance }) => ({
             teeth: prefix.teeth,
-            score: prefix.score - computeTransitionPenalty(prefix, candidate.box, archIndex),
+            score: prefix.score - computeTransitionPenalty(prefix, distance, archIndex),
           })),
       );
       return {
