@@ -4,7 +4,8 @@ import { SubmissionError } from "@/helpers/processing/submissionFailure";
 import { waitForMs } from "@/helpers/timing/timers";
 
 export const REPORT_POLL_TIMEOUT_MS = 90_000;
-const FAST_POLL_DURATION_MS = 15_000;
+/** A report takes longer only when the server is busy, and fast polling would add to its load. */
+const FAST_POLL_DURATION_MS = 3000;
 const FAST_POLL_INTERVAL_MS = 200;
 const SLOW_POLL_INTERVAL_MS = 1000;
 

@@ -1,4 +1,4 @@
-import { Semaphore } from "es-toolkit";
+import { limitAsync } from "es-toolkit";
 import type { Database } from "../../db/database.ts";
 import type { PhotoRow, ReportRow } from "../../db/reportTables.ts";
 import type { Dependencies } from "../../dependencies.ts";
@@ -15,7 +15,11 @@ export const PHOTO_RETENTION_MS = 30 * DAY_MS;
 
 /** Each write holds a pooled connection, and a stalled photo store must not exhaust the pool. */
 const MAX_CONCURRENT_WRITES = 6;
-const writeSemaphore = new Semaphore(MAX_CONCURRENT_WRITES);
+/** One decode at a time outpaces the analysis, and leaves CPU time for other requests. */
+const MAX_CONCURRENT_DECODES = 1;
+
+const decodeUploadWithLimit = limitAsync(decodeUpload, MAX_CONCURRENT_DECODES);
+const storePhotoWithLimit = limitAsync(storePhoto, MAX_CONCURRENT_WRITES);
 
 export async function uploadPhoto(
   dependencies: Dependencies,
@@ -24,13 +28,8 @@ export async function uploadPhoto(
   { slot, photo }: { slot: PhotoSlot; photo: Buffer },
 ): Promise<Report> {
   await getEditableReport(dependencies.db, userId, reportId);
-  const jpeg = await decodeUpload(photo);
-  await writeSemaphore.acquire();
-  try {
-    return await storePhoto(dependencies, userId, reportId, { slot, jpeg });
-  } finally {
-    writeSemaphore.release();
-  }
+  const jpeg = await decodeUploadWithLimit(photo);
+  return storePhotoWithLimit(dependencies, userId, reportId, { slot, jpeg });
 }
 
 /**
