@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import dayjs from "dayjs";
 
 import { listQuestions } from "@/api/generated";
@@ -28,7 +28,18 @@ export async function answerQuestions(page: Page, { client }: TestUser): Promise
   }
 }
 
+/** In a browser, expo-camera calls onCameraReady before its video element has a frame. */
+async function waitForCameraFrame(page: Page): Promise<void> {
+  await expect(page.getByRole("button", { name: "Take photo", exact: true })).toBeEnabled();
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll("video")].every(
+      (video) => video.readyState === video.HAVE_ENOUGH_DATA,
+    ),
+  );
+}
+
 export async function takePhoto(page: Page): Promise<void> {
+  await waitForCameraFrame(page);
   await pressButton(page, "Take photo");
   await pressButton(page, "Use photo");
 }
