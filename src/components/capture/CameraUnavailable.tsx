@@ -2,9 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionBar, Screen } from "@/components/app";
-import { Button, EmptyState, Pill } from "@/components/ui";
+import { Button } from "@/components/ui";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+
+import { CameraErrorState } from "./CameraErrorState";
 
 interface CameraUnavailableProps {
   header: ReactNode;
@@ -29,14 +31,7 @@ export function CameraUnavailable({ header, session }: CameraUnavailableProps): 
         </ActionBar>
       }
     >
-      <EmptyState
-        icon="cameraOff"
-        tone="watch"
-        title={t("unavailable.title")}
-        description={t("unavailable.message")}
-      >
-        <Pill tone="brand" icon="check" label={t("answersSaved")} className="mt-2 self-center" />
-      </EmptyState>
+      <CameraErrorState reason="unavailable" />
     </Screen>
   );
 }

@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar, Screen } from "@/components/app";
 import { StepHeader } from "@/components/questionnaire/StepHeader";
-import { Button, EmptyState, Pill } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { returnToQuestions } from "@/hooks/capture/photoNavigation";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { showToast } from "@/stores/toastStore";
+
+import { CameraErrorState } from "./CameraErrorState";
 
 interface PermissionDeniedProps {
   isRequesting: boolean;
@@ -39,14 +41,7 @@ export function PermissionDenied({ isRequesting, onRetry }: PermissionDeniedProp
         </ActionBar>
       }
     >
-      <EmptyState
-        icon="cameraOff"
-        tone="watch"
-        title={t("denied.title")}
-        description={t("denied.message")}
-      >
-        <Pill tone="brand" icon="check" label={t("answersSaved")} className="mt-2 self-center" />
-      </EmptyState>
+      <CameraErrorState reason="denied" />
     </Screen>
   );
 }
